@@ -1,0 +1,50 @@
+/** Why the Bluetooth link could not do what was asked. */
+export type LinkFault =
+  | 'outOfRange'
+  | 'bluetoothOff'
+  | 'bluetoothDenied'
+  | 'bluetoothUnsupported'
+  | 'locationOff'
+  | 'scanFailed'
+  | 'pairingCancelled'
+  | 'bondLost'
+  | 'cancelled';
+
+/** Why the unit will not carry out a command. */
+export type Refusal =
+  | 'notAuthorized'
+  | 'ignitionOn'
+  | 'alarmActive'
+  | 'stateUnknown'
+  | 'slotsFull'
+  | 'noSuchToken'
+  | 'refused';
+
+export type AuthFault = 'wrongPin' | 'lockedOut' | 'keyRefused' | 'unsupportedVersion';
+
+/** Each fault has a message under `faults` in the translations. */
+export type Fault =
+  | LinkFault
+  | Refusal
+  | AuthFault
+  | 'noResponse'
+  | 'linkLost'
+  | 'notConnected'
+  | 'busy'
+  | 'savedPinRefused'
+  | 'notSaved'
+  | 'unexpected';
+
+export class FaultError extends Error {
+  constructor(
+    readonly fault: Fault,
+    /** How long the unit says that it will take no PIN. */
+    readonly waitMs = 0,
+  ) {
+    super(fault);
+  }
+}
+
+export function faultOf(error: unknown): Fault {
+  return error instanceof FaultError ? error.fault : 'unexpected';
+}

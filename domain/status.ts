@@ -1,0 +1,53 @@
+export const UNIT_STATES = [
+  'armed',
+  'disarmed',
+  'valet',
+  'alarm',
+  'hijackAlert',
+  'unknown',
+] as const;
+export type UnitState = (typeof UNIT_STATES)[number];
+export type AlertState = Extract<UnitState, 'alarm' | 'hijackAlert'>;
+
+/** In the order that a sentence names them. */
+export const FLAPS = ['bonnet', 'trunk', 'doorFL', 'doorFR', 'doorRL', 'doorRR'] as const;
+export type Flap = (typeof FLAPS)[number];
+
+/** What the unit says about the vehicle. A flap is true when open; null is "no reading". */
+export interface Readings extends Record<Flap, boolean> {
+  unitState: UnitState;
+  ignitionOn: boolean;
+  cabinTempC: number | null;
+  batteryV: number | null;
+  /** The lowest voltage during the last engine start. */
+  lastStartV: number | null;
+  /** Changes each time the unit enters Alarm or Hijack-alert. */
+  alarmEpisode: number;
+}
+
+export interface StatusSnapshot extends Readings {
+  vehicleId: string;
+  receivedAt: string;
+  ignitionChangedAt: string | null;
+  firmware: string;
+}
+
+export function isAlert(state: UnitState | undefined): state is AlertState {
+  return state === 'alarm' || state === 'hijackAlert';
+}
+
+export function openFlaps(readings: Record<Flap, boolean>): Flap[] {
+  return FLAPS.filter((flap) => readings[flap]);
+}
+
+/** True for an alarm that the previous snapshot, however old, had not already shown. */
+export function startsAlertEpisode(previous: Readings | undefined, next: Readings): boolean {
+  if (!isAlert(next.unitState)) return false;
+  return previous?.unitState !== next.unitState || previous.alarmEpisode !== next.alarmEpisode;
+}
+
+/** True when something happened to the vehicle, as opposed to a measurement drifting. */
+export function stateDiffers(a: Readings, b: Readings): boolean {
+  const fields = ['unitState', 'ignitionOn', 'alarmEpisode', ...FLAPS] as const;
+  return fields.some((field) => a[field] !== b[field]);
+}

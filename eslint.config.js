@@ -1,0 +1,50 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// A folder imports only from folders further down this list.
+const layers = ['app', 'components', 'hooks', 'store', 'utils', 'unit', 'domain', 'constants'];
+const outsideTheApp = ['tools', 'tests', 'e2e', 'plugins'];
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: layers.map((layer, depth) => ({
+            target: layer,
+            from: [...layers.slice(0, depth), ...outsideTheApp],
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    // A log line is the easiest way to leak a PIN or a key.
+    files: layers.map((layer) => `${layer}/**`),
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['unit/**', 'domain/**', 'constants/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react*', '@reduxjs/*'] },
+      ],
+    },
+  },
+  { files: ['*.js', 'plugins/**', 'tools/**'], languageOptions: { globals: globals.node } },
+  { files: ['tests/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);

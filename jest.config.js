@@ -1,0 +1,41 @@
+const esmPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@noble',
+  '@notifee',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'immer',
+  'nativewind',
+  'react-redux',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${esmPackages.join('|')})`],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/{domain,unit,store,project}/**/*.test.ts'],
+    },
+    phone('android'),
+    phone('ios'),
+  ],
+};

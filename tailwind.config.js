@@ -1,0 +1,4 @@
+module.exports = {
+  content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+};

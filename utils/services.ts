@@ -1,0 +1,63 @@
+import type { AlertState } from '@/domain/status';
+import type { Cancel, Clock } from '@/unit/Clock';
+import type { UnitLink } from '@/unit/UnitLink';
+
+/** The part of AsyncStorage that the app uses. */
+export interface RowStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The phone's secure storage. Keys hold only letters, digits, `.`, `-` and `_`. */
+export interface SecretStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export type Permission = 'bluetooth' | 'location' | 'notifications';
+
+export interface PermissionService {
+  /** What this system version has to grant. */
+  needed: readonly Permission[];
+  /** The first needed permission that is not granted. Called only after onboarding. */
+  findMissing(): Promise<Permission | null>;
+  /** Shows the system's prompt for each needed permission that is not granted yet. */
+  request(): Promise<void>;
+  openSettings(): void;
+}
+
+export interface NamedVehicle {
+  id: string;
+  name: string;
+}
+
+/** Its promises may reject; the store reports that. */
+export interface AlertService {
+  /** Raises one audible notification. */
+  raise(vehicle: NamedVehicle, state: AlertState): Promise<void>;
+  /** Keeps the app running while it is connected to this vehicle; null lets it sleep again. */
+  keepWatch(vehicle: NamedVehicle | null): Promise<void>;
+  /** Reports a tap on a notification, including the one that launched the app. */
+  onOpen(listener: (vehicleId: string) => void): Cancel;
+}
+
+/** Everything that the store needs from the device. */
+export interface Services {
+  link: UnitLink;
+  clock: Clock;
+  rows: RowStorage;
+  secrets: SecretStorage;
+  permissions: PermissionService;
+  alerts: AlertService;
+  randomBytes(length: number): Uint8Array;
+  newId(): string;
+  /** The phone's languages, best first, as codes such as `es`. */
+  languages: readonly string[];
+  /** The haptic for a change that the unit has confirmed. */
+  confirmByTouch(): void;
+  /** Reports at once whether the app is on screen, then each change. */
+  onVisibility(listener: (visible: boolean) => void): Cancel;
+}
