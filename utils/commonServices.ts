@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { systemClock } from '@/unit/Clock';
+import type { Services } from './services';
+import { onVisibility } from './visibility';
+
+export type CommonServices = Omit<Services, 'link' | 'secrets' | 'permissions' | 'alerts'>;
+
+/** The services that a phone and the browser demo share. */
+export function createCommonServices(): CommonServices {
+  // Hermes has no `crypto`, and without one @noble silently skips its scalar blinding.
+  (globalThis as { crypto?: object }).crypto ??= { getRandomValues };
+
+  return {
+    clock: systemClock,
+    rows: AsyncStorage,
+    randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+    newId: randomUUID,
+    languages: getLocales().flatMap((locale) => locale.languageCode ?? []),
+    // A phone with no vibration motor rejects, and the change shows on screen anyway.
+    confirmByTouch: () => void notificationAsync(NotificationFeedbackType.Success).catch(() => {}),
+    onVisibility,
+  };
+}
