@@ -10,9 +10,6 @@ export type CommonServices = Omit<Services, 'link' | 'secrets' | 'permissions' |
 
 /** The services that a phone and the browser demo share. */
 export function createCommonServices(): CommonServices {
-  // Hermes has no `crypto`, and without one @noble silently skips its scalar blinding.
-  (globalThis as { crypto?: object }).crypto ??= { getRandomValues };
-
   return {
     clock: systemClock,
     rows: AsyncStorage,
