@@ -1,0 +1,25 @@
+import { Linking } from 'react-native';
+import type { PermissionService } from '../services';
+import type { Grant } from './Grant';
+
+export function createPermissions(grants: readonly Grant[]): PermissionService {
+  return {
+    needed: grants.map(({ permission }) => permission),
+
+    async findMissing() {
+      for (const grant of grants) {
+        if (!(await grant.isGranted())) return grant.permission;
+      }
+      return null;
+    },
+
+    async request() {
+      // In turn, since Android cancels a prompt that opens over another.
+      for (const grant of grants) {
+        if (!(await grant.isGranted())) await grant.ask();
+      }
+    },
+
+    openSettings: () => void Linking.openSettings(),
+  };
+}

@@ -1,0 +1,34 @@
+import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { notificationGrant } from '../notifications';
+import type { Grant } from './Grant';
+
+const ANDROID_12 = 31;
+const ANDROID_13 = 33;
+
+const NEARBY_DEVICES = [
+  PermissionsAndroid.PERMISSIONS.BLUETOOTH_SCAN,
+  PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT,
+];
+
+const bluetooth: Grant = {
+  permission: 'bluetooth',
+  async isGranted() {
+    const answers = await Promise.all(NEARBY_DEVICES.map((name) => PermissionsAndroid.check(name)));
+    return answers.every(Boolean);
+  },
+  ask: () => PermissionsAndroid.requestMultiple(NEARBY_DEVICES),
+};
+
+const location: Grant = {
+  permission: 'location',
+  // The library's `granted` is true for coarse location too, with which a scan finds nothing.
+  isGranted: async () => (await getForegroundPermissionsAsync()).android?.accuracy === 'fine',
+  ask: () => requestForegroundPermissionsAsync(),
+};
+
+export function neededGrants(): Grant[] {
+  const api = Number(Platform.Version);
+  if (api < ANDROID_12) return [location];
+  return api < ANDROID_13 ? [bluetooth] : [bluetooth, notificationGrant];
+}
