@@ -35,11 +35,16 @@ export type Fault =
   | 'notSaved'
   | 'unexpected';
 
+/** What the unit says along with a refused PIN. */
+export interface PinVerdict {
+  triesLeft: number;
+  waitMs: number;
+}
+
 export class FaultError extends Error {
   constructor(
     readonly fault: Fault,
-    /** How long the unit says that it will take no PIN. */
-    readonly waitMs = 0,
+    readonly verdict?: PinVerdict,
   ) {
     super(fault);
   }
@@ -47,4 +52,9 @@ export class FaultError extends Error {
 
 export function faultOf(error: unknown): Fault {
   return error instanceof FaultError ? error.fault : 'unexpected';
+}
+
+/** Trying again unasked would only repeat these, or raise the system's pairing dialog again. */
+export function needsOwner(fault: Fault): boolean {
+  return ['keyRefused', 'unsupportedVersion', 'bondLost', 'pairingCancelled'].includes(fault);
 }

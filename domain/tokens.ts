@@ -1,0 +1,76 @@
+export const TOKEN_SLOTS = 8;
+
+/** A token as the unit reports it. */
+export interface UnitToken {
+  slot: number;
+  tokenSerial: string;
+  batteryOk: boolean;
+}
+
+/** `unknown` means that learn mode ended and the unit's word on it was lost. */
+export type LearnOutcome = 'added' | 'duplicate' | 'timeout' | 'cancelled' | 'unknown';
+
+/**
+ * Why the owner should look at a token: it was not added from this phone, or it appeared while
+ * this phone was adding one and the unit's confirmation never came.
+ */
+export const REVIEWS = ['foreign', 'unconfirmed'] as const;
+export type Review = (typeof REVIEWS)[number];
+
+export interface Token extends UnitToken {
+  label: string;
+  /** When this phone first saw it. */
+  addedAt: string;
+  review: Review | null;
+}
+
+/** What this phone knows of one vehicle's tokens. */
+export interface TokenBook {
+  tokens: Token[];
+  /** Gone from the unit by someone else's hand, until the owner has been told. */
+  vanished: Token[];
+  /** The next three record what this phone asked for, so that it outlives a lost link or a kill. */
+  adding: boolean;
+  addedSerial: string | null;
+  removingSerial: string | null;
+}
+
+export const NO_INTENT = { adding: false, addedSerial: null, removingSerial: null } as const;
+export const EMPTY_BOOK: TokenBook = { tokens: [], vanished: [], ...NO_INTENT };
+
+const hasSerial = (serial: string) => (token: UnitToken) => token.tokenSerial === serial;
+
+export function findToken<T extends UnitToken>(tokens: T[], serial: string): T | undefined {
+  return tokens.find(hasSerial(serial));
+}
+
+/** Makes the book equal to the unit's list. With no book yet, the list is the baseline. */
+export function reconcile(book: TokenBook | undefined, list: UnitToken[], now: string): TokenBook {
+  const before = book ?? EMPTY_BOOK;
+  const isGone = (token: Token): boolean => !findToken(list, token.tokenSerial);
+  const unexplained = list.filter(
+    ({ tokenSerial }) =>
+      tokenSerial !== before.addedSerial && !findToken(before.tokens, tokenSerial),
+  );
+  // One learn adds one token at most, so of several newcomers none can be vouched for.
+  const review = before.adding && unexplained.length === 1 ? 'unconfirmed' : 'foreign';
+
+  const tokens = list.map((reported): Token => {
+    const known = findToken(before.tokens, reported.tokenSerial);
+    if (known) return { ...known, ...reported };
+    return {
+      ...reported,
+      label: findToken(before.vanished, reported.tokenSerial)?.label ?? '',
+      addedAt: now,
+      review: book && unexplained.includes(reported) ? review : null,
+    };
+  });
+  const lost = before.tokens.filter((token) => token.tokenSerial !== before.removingSerial);
+  return {
+    ...before,
+    tokens,
+    vanished: [...before.vanished, ...lost].filter(isGone),
+    adding: before.adding && unexplained.length === 0,
+    addedSerial: null,
+  };
+}

@@ -1,0 +1,68 @@
+import { chacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { appendChecksum, stripChecksum } from './checksum';
+import { uint } from './fields';
+import type { SessionKeys } from './keys';
+import { decodeMessage, encodeMessage, SEALED_CODE, type Message } from './messages';
+
+const COUNTER = uint(4);
+const HEADER_BYTES = 1 + COUNTER.size;
+const CIPHER_NONCE_BYTES = 12;
+
+function cipherFor(key: Uint8Array, header: Uint8Array): ReturnType<typeof chacha20poly1305> {
+  const nonce = new Uint8Array(CIPHER_NONCE_BYTES);
+  nonce.set(header.subarray(1), CIPHER_NONCE_BYTES - COUNTER.size);
+  return chacha20poly1305(key, nonce, header);
+}
+
+/** Turns messages into frames and back, for one end of one connection. */
+export class FrameCodec {
+  private keys: SessionKeys | null = null;
+  private lastSent = 0;
+  private lastReceived = 0;
+
+  constructor(private readonly end: 'phone' | 'unit') {}
+
+  /** Null until the connection is sealed. */
+  get binding(): Uint8Array | null {
+    return this.keys?.binding ?? null;
+  }
+
+  /** From here on every frame is sealed, in both directions. */
+  seal(keys: SessionKeys): void {
+    this.keys = keys;
+  }
+
+  encode(message: Message): Uint8Array {
+    const content = encodeMessage(message);
+    if (!this.keys) return appendChecksum(content);
+    const header = new Uint8Array(HEADER_BYTES);
+    header[0] = SEALED_CODE;
+    COUNTER.write(header, 1, ++this.lastSent);
+    const key = this.end === 'phone' ? this.keys.toUnit : this.keys.toPhone;
+    return appendChecksum(concatBytes(header, cipherFor(key, header).encrypt(content)));
+  }
+
+  /** Null for a bad frame: damaged, unknown, replayed, forged, or unsealed when it may not be. */
+  decode(frame: Uint8Array): Message | null {
+    const content = stripChecksum(frame);
+    if (!content) return null;
+    if (!this.keys) return content[0]! < SEALED_CODE ? decodeMessage(content) : null;
+    const opened = this.open(content, this.end === 'phone' ? this.keys.toPhone : this.keys.toUnit);
+    return opened && decodeMessage(opened);
+  }
+
+  private open(content: Uint8Array, key: Uint8Array): Uint8Array | null {
+    if (content[0] !== SEALED_CODE || content.length <= HEADER_BYTES) return null;
+    const counter = COUNTER.read(content, 1);
+    if (counter <= this.lastReceived) return null;
+    try {
+      const cipher = cipherFor(key, content.subarray(0, HEADER_BYTES));
+      const opened = cipher.decrypt(content.subarray(HEADER_BYTES));
+      this.lastReceived = counter;
+      return opened;
+    } catch {
+      return null;
+    }
+  }
+}
