@@ -1,0 +1,47 @@
+const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+/** A clock that moves only when told. Timers follow elapsed time; `now` can also jump. */
+export class FakeClock {
+  elapsed = 0;
+  private offset = Date.UTC(2027, 0, 6, 9);
+  private timers = new Set<{ due: number; task: () => void }>();
+
+  get pendingTimers() {
+    return this.timers.size;
+  }
+
+  now = () => this.offset + this.elapsed;
+
+  after = (ms, task) => {
+    const timer = { due: this.elapsed + ms, task };
+    this.timers.add(timer);
+    return () => void this.timers.delete(timer);
+  };
+
+  /** Runs each timer that falls due, and the promises that it starts, in order. */
+  async advance(ms = 0) {
+    const end = this.elapsed + ms;
+    for (;;) {
+      await settle();
+      let next;
+      for (const timer of this.timers) if (!next || timer.due < next.due) next = timer;
+      if (!next || next.due > end) break;
+      this.timers.delete(next);
+      this.elapsed = Math.max(this.elapsed, next.due);
+      next.task();
+    }
+    this.elapsed = end;
+  }
+
+  /** The date changes and no timer notices, as when the phone sleeps or its clock is set. */
+  jump(ms) {
+    this.offset += ms;
+  }
+
+  /** Lets a promise settle with no time passing. */
+  async run(promise) {
+    promise.catch(() => {});
+    await this.advance();
+    return promise;
+  }
+}

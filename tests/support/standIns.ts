@@ -1,0 +1,38 @@
+import { newMemory } from '@/unit/standIn/memory';
+import { deviceIdOf, StandInLink } from '@/unit/standIn/StandInLink';
+import { StandInUnit } from '@/unit/standIn/StandInUnit';
+import { FakeClock } from './FakeClock';
+import { seededBytes } from './seededRandom';
+
+/** Two stand-in units with PIN 1234, and the link to them, on a fake clock. */
+export function standIns({ mtu = 23, seed = 'stand-ins' } = {}) {
+  const clock = new FakeClock();
+  const randomBytes = seededBytes(seed);
+  const [unit, otherUnit] = ['5A1000000001', '5A1000000002'].map(
+    (serial) => new StandInUnit({ clock, randomBytes, memory: newMemory(clock.now(), { serial }) }),
+  );
+  const link = new StandInLink([unit, otherUnit], clock, mtu);
+  return { clock, randomBytes, unit, otherUnit, link, deviceId: deviceIdOf(unit) };
+}
+
+/** Makes the unit lose the next `count` messages that match. */
+export function lose(unit, matches, count = 1) {
+  const earlier = unit.intercept;
+  unit.intercept = (message, send) => {
+    const hit = typeof matches === 'string' ? message.kind === matches : matches(message);
+    if (hit && count > 0) count--;
+    else earlier(message, send);
+  };
+}
+
+/** Records every packet in the air. */
+export function record(link) {
+  const packets = [];
+  link.intercept = (packet, way, deliver) => {
+    packets.push({ way, packet });
+    deliver(packet);
+  };
+  return packets;
+}
+
+export const tokenSerial = (index) => `A000000${index}`;

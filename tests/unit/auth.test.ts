@@ -1,0 +1,174 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { Channel } from '@/unit/session/Channel';
+import { greet, provePin } from '@/unit/session/handshakes';
+import { connectedRig, sessionRig } from '../support/sessionRig';
+import { lose, record } from '../support/standIns';
+
+const refusal = (promise) => promise.then(() => 'no refusal').catch((error) => error);
+
+async function wrongPins(rig, count) {
+  let last;
+  while (count--) last = await refusal(rig.pair('9999'));
+  return last;
+}
+
+/** A phone that holds a key and sends whatever the test tells it to. */
+async function bareChannel() {
+  const rig = await connectedRig();
+  rig.session.release();
+  const channel = new Channel(rig);
+  await channel.open(rig.deviceId);
+  await rig.clock.run(greet(channel, await rig.target.loadKey(), () => !!channel.codec.binding));
+  const valet = (on) =>
+    rig.clock.run(
+      channel.request({ kind: 'valet', seq: channel.nextSeq(), on }, (message) =>
+        message.kind === 'ack' ? message.result : undefined,
+      ),
+    );
+  return { ...rig, channel, valet, prove: () => rig.clock.run(provePin(channel, '1234')) };
+}
+
+test('nothing in the air during pairing holds the PIN or the key', async () => {
+  const rig = sessionRig({ mtu: 185 });
+  rig.unit.set({ pin: '80417265' });
+  const packets = record(rig.link);
+  const key = await (await rig.pair('80417265')).loadKey();
+
+  const air = packets.map(({ packet }) => bytesToHex(packet)).join('');
+  const binary = Buffer.from((80417265).toString(16).padStart(8, '0'), 'hex');
+  const spellings = [
+    Buffer.from('80417265'),
+    Buffer.from('80417265', 'utf16le'),
+    Buffer.from('80417265', 'hex'),
+    Buffer.from([8, 0, 4, 1, 7, 2, 6, 5]),
+    binary,
+    binary.toReversed(),
+    key,
+  ];
+  expect(packets.length).toBeGreaterThan(5);
+  for (const spelling of spellings) expect(air).not.toContain(bytesToHex(spelling));
+});
+
+test('a reconnect reaches its first status after one packet from the phone', async () => {
+  const rig = await connectedRig();
+  rig.session.release();
+  const packets = record(rig.link);
+  let sentBeforeStatus;
+  rig.session.events.add(({ type }) => {
+    if (type === 'status') sentBeforeStatus ??= packets.filter(({ way }) => way === 'toUnit');
+  });
+  rig.session.watch(rig.target);
+  await rig.clock.advance();
+  expect(sentBeforeStatus).toHaveLength(1);
+});
+
+test('leading zeros count', async () => {
+  const rig = sessionRig();
+  expect((await refusal(rig.pair('01234'))).fault).toBe('wrongPin');
+});
+
+test('a correct third try succeeds and resets the count', async () => {
+  const rig = sessionRig();
+  expect(await wrongPins(rig, 2)).toMatchObject({ fault: 'wrongPin', verdict: { triesLeft: 1 } });
+  await rig.pair();
+  expect(rig.phase()).toBe('connected');
+  expect((await wrongPins(rig, 1)).verdict).toEqual({ triesLeft: 2, waitMs: 0 });
+});
+
+test('each round of wrong PINs doubles the wait, up to an hour', async () => {
+  const rig = sessionRig();
+  for (const minutes of [1, 2, 4, 8, 16, 32, 60, 60]) {
+    expect((await wrongPins(rig, 3)).verdict.waitMs).toBe(minutes * 60_000);
+    await rig.clock.advance(minutes * 60_000 - 1000);
+    expect((await refusal(rig.pair())).fault).toBe('lockedOut');
+    await rig.clock.advance(1000);
+  }
+});
+
+test('a try is charged even when the phone never admits to it', async () => {
+  const rig = sessionRig();
+  lose(rig.unit, 'pinReply');
+  const pairing = refusal(rig.pair('9999'));
+  await rig.clock.advance();
+  await rig.clock.advance(5000);
+  expect((await pairing).fault).toBe('noResponse');
+  expect(rig.unit.memory.lockouts.stranger.failures).toBe(1);
+});
+
+test("a stranger's wrong PINs do not lock the owner out", async () => {
+  const rig = await connectedRig();
+  await wrongPins(rig, 3);
+  rig.session.watch(rig.target);
+  await rig.clock.advance();
+  await rig.clock.run(rig.commands().setValet(true, { pin: '1234' }));
+  expect(rig.snapshot().unitState).toBe('valet');
+});
+
+test('an announced wait is capped at an hour', async () => {
+  const rig = sessionRig();
+  rig.unit.intercept = ({ seq }, send) =>
+    send({ kind: 'authFail', seq, reason: 'lockedOut', triesLeft: 0, waitSeconds: 65535 });
+  expect((await refusal(rig.pair())).verdict.waitMs).toBe(3_600_000);
+});
+
+test('the key alone allows no command, and a PIN auth allows one', async () => {
+  const { valet, prove, unit } = await bareChannel();
+  expect(await valet(true)).toBe('notAuthorized');
+  await prove();
+  expect(await valet(true)).toBe('accepted');
+  expect(await valet(false)).toBe('notAuthorized');
+  expect(unit.memory.executed).toEqual(['valet on']);
+});
+
+test('a PIN auth that is not used expires', async () => {
+  const { valet, prove, clock } = await bareChannel();
+  await prove();
+  await clock.advance(10_000);
+  expect(await valet(true)).toBe('notAuthorized');
+});
+
+test.each([
+  [{ ignitionOn: true }, 'ignitionOn'],
+  [{ unitState: 'alarm', ignitionOn: true }, 'alarmActive'],
+  [{ unitState: 'unknown' }, 'stateUnknown'],
+])('the unit itself refuses valet with %j', async (change, result) => {
+  const { valet, prove, unit } = await bareChannel();
+  unit.set(change);
+  await prove();
+  expect(await valet(true)).toBe(result);
+});
+
+test('a replayed connection carries out nothing, learns of no change, and is dropped', async () => {
+  const rig = await connectedRig();
+  rig.session.release();
+  const packets = record(rig.link);
+  rig.session.watch(rig.target);
+  await rig.clock.advance();
+  await rig.clock.run(rig.commands().setValet(true, { pin: '1234' }));
+  rig.session.release();
+
+  const [notify, hangUp] = [jest.fn(), jest.fn()];
+  const peer = rig.unit.accept({ mtu: 23, notify, hangUp });
+  for (const { way, packet } of packets) if (way === 'toUnit') peer.write(packet);
+  await rig.clock.advance();
+  notify.mockClear();
+  rig.unit.set({ unitState: 'armed' });
+  expect(notify).not.toHaveBeenCalled();
+  expect(rig.unit.memory.executed).toEqual(['valet on']);
+  await rig.clock.advance(60_000);
+  expect(hangUp).toHaveBeenCalledTimes(1);
+});
+
+test('the unit keeps the keys of its eight latest phones', async () => {
+  const rig = sessionRig();
+  const targets = [];
+  for (let phone = 0; phone < 9; phone++) targets.push(await rig.pair());
+  const reconnect = async (target) => {
+    rig.session.release();
+    rig.session.watch(target);
+    await rig.clock.advance();
+    return rig.phase();
+  };
+  expect(await reconnect(targets[0])).toBe('disconnected');
+  expect(await reconnect(targets[1])).toBe('connected');
+});

@@ -1,0 +1,108 @@
+import { SECOND_MS, SILENCE_MS } from '@/constants/timings';
+import { FaultError } from '@/domain/faults';
+import { Timer } from '../Clock';
+import { Listeners } from '../Listeners';
+import { derivePhoneKey } from '../protocol/keys';
+import { PROTOCOL_VERSION, type Message } from '../protocol/messages';
+import { Channel } from './Channel';
+import { Commands } from './Commands';
+import { greet, provePin } from './handshakes';
+import { toSnapshot } from './toSnapshot';
+import type { PairedUnit, Report, SessionParts, StatusReport } from './types';
+
+/** One authenticated connection: it follows the unit's status and token list until it closes. */
+export class Connection {
+  readonly channel: Channel;
+  readonly commands: Commands;
+  readonly reports = new Listeners<Report>();
+  /** The latest of each. The connection is Connected once it has a status. */
+  status: StatusReport | null = null;
+  tokenList: Message<'tokenList'> | null = null;
+
+  private identity: Message<'identity'> | null = null;
+  private lastStatusAt = 0;
+  private readonly silence: Timer;
+  private readonly listRequestPause: Timer;
+
+  constructor(private readonly parts: SessionParts) {
+    this.silence = new Timer(parts.clock);
+    this.listRequestPause = new Timer(parts.clock);
+    this.channel = new Channel(parts);
+    this.channel.messages.add((message) => this.receive(message));
+    this.channel.closing.add(() => {
+      this.silence.stop();
+      this.listRequestPause.stop();
+    });
+    this.commands = new Commands(this.channel, this.reports);
+  }
+
+  /** Over an open channel, reaches Connected in one round trip. */
+  async resume(key: Uint8Array): Promise<void> {
+    this.expectStatus();
+    await greet(this.channel, key, () => this.status !== null);
+  }
+
+  /** Over an open channel, earns a key, and reads the token list that becomes the baseline. */
+  async pair(pin: string): Promise<PairedUnit> {
+    this.expectStatus();
+    const key = derivePhoneKey(await provePin(this.channel, pin));
+    await this.resume(key).catch((error: unknown) => {
+      // The unit has just proved that it knows the PIN, so it missed our half of the proof.
+      const missed = error instanceof FaultError && error.fault === 'keyRefused';
+      throw missed ? new FaultError('noResponse') : error;
+    });
+    if (!this.tokenList) {
+      await this.channel.request({ kind: 'tokenListRequest' }, () => this.tokenList ?? undefined);
+    }
+    const { serial, functions } = this.identity!;
+    return { key, unitSerial: serial, functions };
+  }
+
+  readTokens(): void {
+    void this.channel.send({ kind: 'tokenListRequest' });
+  }
+
+  /** Timers stand still while the app is suspended, so silence is also judged by the time. */
+  dropIfStale(): boolean {
+    const age = Math.abs(this.parts.clock.now() - this.lastStatusAt);
+    const stale = this.status !== null && age > SILENCE_MS;
+    if (stale) this.channel.close('linkLost');
+    return stale;
+  }
+
+  private expectStatus(): void {
+    this.channel.throwIfClosed();
+    this.silence.start(SILENCE_MS, () => this.channel.close('noResponse'));
+  }
+
+  private receive(message: Message): void {
+    // Frames that queued up during a suspend are old, however fresh their delivery.
+    if (this.dropIfStale()) return;
+    if (message.kind === 'identity') {
+      if (message.version === PROTOCOL_VERSION) this.identity = message;
+      else this.channel.close('unsupportedVersion');
+    } else if (message.kind === 'status' && this.identity) {
+      this.receiveStatus(message, this.identity);
+    } else if (message.kind === 'tokenList' && this.status) {
+      this.tokenList = message;
+      this.reports.emit({ type: 'tokens', tokens: message.tokens });
+    }
+  }
+
+  private receiveStatus(status: Message<'status'>, identity: Message<'identity'>): void {
+    this.lastStatusAt = this.parts.clock.now();
+    this.expectStatus();
+    const list = this.tokenList?.revision === status.tokenRevision ? this.tokenList.tokens : null;
+    const nearby = list?.filter(({ slot }) => status.nearbySlots.includes(slot));
+    this.status = {
+      type: 'status',
+      snapshot: toSnapshot(status, identity.firmware, this.lastStatusAt, this.status?.snapshot),
+      functions: identity.functions,
+      nearbySerials: nearby?.map(({ tokenSerial }) => tokenSerial) ?? null,
+    };
+    const askForList = !list && !this.listRequestPause.running;
+    if (askForList) this.listRequestPause.start(SECOND_MS, () => {});
+    this.reports.emit(this.status);
+    if (askForList) this.readTokens();
+  }
+}

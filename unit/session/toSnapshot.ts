@@ -1,0 +1,46 @@
+import { SECOND_MS } from '@/constants/timings';
+import type { Message } from '../protocol/messages';
+import type { StatusReport } from './types';
+
+type Snapshot = StatusReport['snapshot'];
+
+/** Whole seconds and radio delay make the computed moment of the ignition's change wobble. */
+const WOBBLE_MS = 3 * SECOND_MS;
+
+function ignitionChangedAt(
+  status: Message<'status'>,
+  now: number,
+  previous: Snapshot | undefined,
+): string | null {
+  if (status.ignitionAgeSeconds === null) return null;
+  const changedAt = now - status.ignitionAgeSeconds * SECOND_MS;
+  const known = previous?.ignitionOn === status.ignitionOn ? previous.ignitionChangedAt : null;
+  if (known && Math.abs(Date.parse(known) - changedAt) <= WOBBLE_MS) return known;
+  return new Date(changedAt).toISOString();
+}
+
+export function toSnapshot(
+  status: Message<'status'>,
+  firmware: string,
+  now: number,
+  previous: Snapshot | undefined,
+): Snapshot {
+  const { openFlaps } = status;
+  return {
+    receivedAt: new Date(now).toISOString(),
+    unitState: status.unitState,
+    alarmEpisode: status.alarmEpisode,
+    doorFL: openFlaps.includes('doorFL'),
+    doorFR: openFlaps.includes('doorFR'),
+    doorRL: openFlaps.includes('doorRL'),
+    doorRR: openFlaps.includes('doorRR'),
+    trunk: openFlaps.includes('trunk'),
+    bonnet: openFlaps.includes('bonnet'),
+    ignitionOn: status.ignitionOn,
+    ignitionChangedAt: ignitionChangedAt(status, now, previous),
+    cabinTempC: status.cabinTempC,
+    batteryV: status.batteryV,
+    lastStartV: status.lastStartV,
+    firmware,
+  };
+}
