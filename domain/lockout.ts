@@ -26,3 +26,16 @@ export function waitLeftMs(lockedUntil: number, now: number): number {
   const left = lockedUntil - now;
   return left > 0 && left <= LONGEST_LOCKOUT_MS ? left : 0;
 }
+
+/** The phone's record for one unit. */
+export interface PhoneLockout extends Lockout {
+  /** Any radio can announce a wait before auth, so such a wait holds for pairing alone. */
+  pairingLockedUntil: number;
+}
+
+export type PinPurpose = 'pairing' | 'command';
+
+export function lockedUntilFor(lockout: PhoneLockout | undefined, purpose: PinPurpose): number {
+  if (!lockout) return 0;
+  return Math.max(lockout.lockedUntil, purpose === 'pairing' ? lockout.pairingLockedUntil : 0);
+}

@@ -1,0 +1,80 @@
+import { number, string, ValidationError, type Schema } from 'yup';
+import { parseDecimal, withPlainDigits } from './numbers';
+import { tidy, visibleLength } from './text';
+
+export const LIMITS = {
+  name: { min: 1, max: 30 },
+  plate: { min: 0, max: 12 },
+  label: { min: 0, max: 20 },
+  pin: { min: 4, max: 8 },
+  threshold: { min: 10, max: 13 },
+} as const;
+
+/** Each has a message under `invalid` in the translations, which names the limit. */
+export type Problem =
+  | 'nameMissing'
+  | 'nameTooLong'
+  | 'plateTooLong'
+  | 'labelTooLong'
+  | 'pinFormat'
+  | 'thresholdFormat'
+  | 'thresholdRange';
+
+/** Far past any limit, and refused before it is even tidied. */
+const LONGEST_INPUT = 1000;
+
+function text(max: number, tooLong: Problem): Schema<string> {
+  return string()
+    .defined()
+    .transform((typed: string) => (typed.length > LONGEST_INPUT ? typed : tidy(typed)))
+    .test('max', tooLong, (value) => value.length <= LONGEST_INPUT && visibleLength(value) <= max);
+}
+
+interface Values {
+  name: string;
+  plate: string;
+  label: string;
+  pin: string;
+  threshold: number;
+}
+export type FieldName = keyof Values;
+export type ValuesOf<Name extends FieldName> = Pick<Values, Name>;
+
+const SCHEMAS: { [Name in FieldName]: Schema<Values[Name]> } = {
+  name: text(LIMITS.name.max, 'nameTooLong').test(
+    'min',
+    'nameMissing',
+    (value) => visibleLength(value) > 0,
+  ),
+  plate: text(LIMITS.plate.max, 'plateTooLong'),
+  label: text(LIMITS.label.max, 'labelTooLong'),
+  pin: string()
+    .defined()
+    .transform((typed: string) => withPlainDigits(typed).replace(/\s/g, ''))
+    .matches(new RegExp(`^\\d{${LIMITS.pin.min},${LIMITS.pin.max}}$`), 'pinFormat'),
+  threshold: number()
+    .transform((_, typed: string) => parseDecimal(typed) ?? NaN)
+    .typeError('thresholdFormat')
+    .defined()
+    .min(LIMITS.threshold.min, 'thresholdRange')
+    .max(LIMITS.threshold.max, 'thresholdRange'),
+};
+
+export type Problems<Name extends FieldName> = Partial<Record<Name, Problem>>;
+
+/** Gives the clean values of a form, or each field's problem. */
+export function checkForm<Name extends FieldName>(
+  typed: Record<Name, string>,
+): { values: ValuesOf<Name> | null; problems: Problems<Name> } {
+  const values: Partial<Record<Name, unknown>> = {};
+  const problems: Problems<Name> = {};
+  for (const name of Object.keys(typed) as Name[]) {
+    try {
+      values[name] = SCHEMAS[name].validateSync(typed[name]);
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      problems[name] = error.message as Problem;
+    }
+  }
+  return { values: Object.keys(problems).length ? null : (values as ValuesOf<Name>), problems };
+}
