@@ -16,7 +16,8 @@ export class UnitSession {
   /** Live, being attempted, or being paired. There is never a second one. */
   private connection: Connection | null = null;
   private pairing: Connection | null = null;
-  private retrying = false;
+  private watcher: symbol | null = null;
+  private visible = true;
   private waitingForOwner = false;
   private radioFault: Fault | null = null;
   private readonly retry: Timer;
@@ -42,19 +43,33 @@ export class UnitSession {
     return connection.commands;
   }
 
-  /** Connects to this vehicle, and keeps trying until `stopRetrying`. */
-  watch(target: Target): void {
+  /**
+   * Connects to this vehicle, and keeps trying until the latest watch is cancelled. Cancelling
+   * leaves a live connection, or an attempt under way, as it is.
+   */
+  watch(target: Target): Cancel {
     if (this.target?.vehicleId !== target.vehicleId) this.release();
     this.target = target;
-    this.retrying = true;
+    const watcher = (this.watcher = Symbol());
+    this.tryAgain();
+    return () => {
+      if (this.watcher === watcher) this.stopRetrying();
+    };
+  }
+
+  /** Makes an attempt now, even after a fault that stopped the retries. */
+  tryAgain(): void {
     this.waitingForOwner = false;
     if (!this.connection) void this.attempt(true);
   }
 
-  /** Leaves a live connection, or an attempt under way, as it is. */
   stopRetrying(): void {
-    this.retrying = false;
+    this.watcher = null;
     this.stopSearching();
+  }
+
+  forget(vehicleId: string): void {
+    if (this.target?.vehicleId === vehicleId) this.release();
   }
 
   release(): void {
@@ -67,16 +82,15 @@ export class UnitSession {
   setRadioFault(fault: Fault | null): void {
     if (fault === this.radioFault) return;
     this.radioFault = fault;
-    if (fault) {
-      this.stopSearching();
-      this.connection?.channel.close(fault);
-    } else if (this.shouldRetry()) {
-      void this.attempt(true);
-    }
+    if (fault) this.connection?.channel.close(fault);
+    this.tryNow();
   }
 
-  dropIfStale(): void {
+  /** In the background a live link is kept, but a lost one is not sought. */
+  setVisible(visible: boolean): void {
+    this.visible = visible;
     this.connection?.dropIfStale();
+    this.tryNow();
   }
 
   /** Pairs, lets `save` store the key, and goes on as that vehicle's connection. */
@@ -155,7 +169,13 @@ export class UnitSession {
   }
 
   private shouldRetry(): boolean {
-    return this.retrying && !this.connection && !this.waitingForOwner && !this.radioFault;
+    const possible = !this.connection && !this.waitingForOwner && !this.radioFault;
+    return possible && this.watcher !== null && this.visible;
+  }
+
+  private tryNow(): void {
+    if (this.shouldRetry()) void this.attempt(true);
+    else this.stopSearching();
   }
 
   private search(): void {

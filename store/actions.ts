@@ -1,0 +1,25 @@
+// Actions that more than one slice answers.
+import { createAction } from '@reduxjs/toolkit';
+import type { StatusSnapshot } from '@/domain/status';
+import type { UnitToken } from '@/domain/tokens';
+import type { Vehicle } from '@/domain/vehicle';
+import type { SavedState } from './persistence/records';
+
+export const savedStateLoaded = createAction<{ saved: SavedState; damagedCount: number }>(
+  'savedStateLoaded',
+);
+
+export const vehicleRemoved = createAction<Vehicle>('vehicleRemoved');
+
+export const statusReceived = createAction<{
+  snapshot: StatusSnapshot;
+  nearbySerials: string[] | null;
+}>('statusReceived');
+
+export const tokensRead = createAction<{
+  vehicleId: string;
+  tokens: UnitToken[];
+  at: string;
+  /** No command is under way, so this list is the last word on any earlier one. */
+  settled: boolean;
+}>('tokensRead');

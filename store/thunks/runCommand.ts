@@ -1,0 +1,43 @@
+import { FaultError, faultOf } from '@/domain/faults';
+import type { Authority, Commands } from '@/unit/session/Commands';
+import { commandEnded, commandStarted, type CommandKind } from '../slices/command';
+import { pinAccepted } from '../slices/lockouts';
+import { vehicleChanged } from '../slices/vehicles';
+import type { Thunk } from '../types';
+import { tryPin } from './pinTries';
+
+export function forgetPin(vehicleId: string): Thunk<Promise<void>> {
+  return (dispatch, _, { persistence }) => {
+    dispatch(vehicleChanged({ id: vehicleId, pinSaved: false }));
+    return persistence.saveAndSweep();
+  };
+}
+
+/** Runs the one command, on the typed PIN or, when that is null, on the saved one. */
+export function runCommand<Result>(
+  vehicleId: string,
+  kind: CommandKind,
+  typedPin: string | null,
+  run: (commands: Commands, authority: Required<Authority>) => Promise<Result>,
+): Thunk<Promise<Result>> {
+  return async (dispatch, getState, { session, persistence }) => {
+    const { vehicles, command } = getState();
+    if (command.kind) throw new FaultError('busy');
+    const commands = session.commands(vehicleId);
+    const { deviceId } = vehicles[vehicleId]!;
+    dispatch(commandStarted(kind));
+    try {
+      const pin = typedPin ?? (await persistence.readSecret('pin', vehicleId));
+      if (pin === null) throw new FaultError('wrongPin');
+      const onAccepted = (): void => void dispatch(pinAccepted(deviceId));
+      return await dispatch(tryPin(deviceId, 'command', () => run(commands, { pin, onAccepted })));
+    } catch (error) {
+      if (typedPin !== null || faultOf(error) !== 'wrongPin') throw error;
+      // This refusal came sealed, so it is the unit's own. Trying again would lock the owner out.
+      await dispatch(forgetPin(vehicleId));
+      throw new FaultError('savedPinRefused');
+    } finally {
+      dispatch(commandEnded());
+    }
+  };
+}

@@ -1,0 +1,25 @@
+import { deviceChanged } from '../slices/device';
+import { vehicleChanged } from '../slices/vehicles';
+import type { Thunk } from '../types';
+import { runCommand } from './runCommand';
+
+/** Saves the PIN only once the unit has accepted it. */
+export function savePin(id: string, pin: string): Thunk<Promise<void>> {
+  return async (dispatch, _, { persistence }) => {
+    await dispatch(
+      runCommand(id, 'checkPin', pin, (commands, authority) => commands.checkPin(authority)),
+    );
+    await persistence.writeSecret('pin', id, pin, vehicleChanged({ id, pinSaved: true }));
+  };
+}
+
+export function deleteVehicle(vehicleId: string): Thunk<Promise<void>> {
+  return async (dispatch, getState, { session, persistence, link }) => {
+    const vehicle = getState().vehicles[vehicleId];
+    if (!vehicle) return;
+    session.forget(vehicleId);
+    await persistence.removeVehicle(vehicle);
+    const bondRemoved = await link.removeBond(vehicle.deviceId).catch(() => false);
+    if (!bondRemoved) dispatch(deviceChanged({ bondLeftFor: vehicle.name }));
+  };
+}

@@ -1,0 +1,17 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { UnitSession } from '@/unit/session/UnitSession';
+import type { Services } from '@/utils/services';
+import type { Persistence } from './persistence/Persistence';
+import type { AppState } from './reducer';
+
+export interface Extra extends Services {
+  session: UnitSession;
+  persistence: Persistence;
+}
+
+/**
+ * Thunks are plain functions. `createAsyncThunk` would copy its argument into an action, and a
+ * PIN must never be in one.
+ */
+export type Thunk<Result = void> = ThunkAction<Result, AppState, Extra, UnknownAction>;
+export type AppDispatch = ThunkDispatch<AppState, Extra, UnknownAction>;
