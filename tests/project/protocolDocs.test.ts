@@ -1,0 +1,32 @@
+import { buildVectors } from '@/tools/vectors/buildVectors';
+import { NOTIFY_UUID, SERVICE_UUID, WRITE_UUID } from '@/unit/protocol/gatt';
+import { page, vectors, workedExamples } from './protocolPage';
+
+test('the vectors are what the code gives today (if not, run `npm run vectors`)', async () => {
+  expect(vectors).toEqual(JSON.parse(await buildVectors()));
+});
+
+test("the page's worked examples are those of the vectors", () => {
+  const [hello, welcome, , status] = vectors.reconnect.frames;
+  expect(workedExamples).toEqual({
+    w0: vectors.verifier.w0,
+    phoneKey: vectors.phoneKey,
+    keyId: vectors.keyId,
+    ...vectors.reconnect.sessionKeys,
+    'hello packet': hello.packets[0],
+    'welcome packet': welcome.packets[0],
+    'status content': status.content,
+    'status frame': status.frame,
+    'status packet 1': status.packets[0],
+    'status packet 2': status.packets[1],
+    'status packet 3': status.packets[2],
+  });
+});
+
+test.each([
+  ['Primary service', SERVICE_UUID],
+  ['Write characteristic', WRITE_UUID],
+  ['Notify characteristic', NOTIFY_UUID],
+])("the page gives the code's UUID for: %s", (attribute, uuid) => {
+  expect(page).toMatch(new RegExp(`${attribute} +\\| \`${uuid}\``));
+});

@@ -1,0 +1,163 @@
+// What a firmware author would do: work the vectors out from the page, with none of the app's code.
+import {
+  bytes,
+  crc,
+  hex,
+  hkdf,
+  phoneShare,
+  pinVerifier,
+  sessionKeys,
+  unitAnswer,
+  unseal,
+} from './pageCrypto';
+import { layouts, namedValues, vectors } from './protocolPage';
+
+const SECTIONS = ['wrongPin', 'pairing', 'reconnect', 'samples'];
+const NAMED_FIELDS = ['reason', 'functions', 'unitState', 'result', 'outcome'];
+
+const uint = (raw) => raw.readUIntBE(0, raw.length);
+const upperHex = (raw) => hex(raw).toUpperCase();
+const yesNo = (raw) => raw[0] !== 0;
+const slots = (raw) => [1, 2, 3, 4, 5, 6, 7, 8].filter((slot) => raw[0] & (1 << (slot - 1)));
+const measured = (steps) => (raw) => (hex(raw) === '7fff' ? null : raw.readInt16BE() / steps);
+
+const READERS = {
+  ...Object.fromEntries(NAMED_FIELDS.map((name) => [name, ([b]) => namedValues(name).get(b)])),
+  keyId: hex,
+  nonce: hex,
+  share: hex,
+  confirmation: hex,
+  serial: upperHex,
+  tokenSerial: upperHex,
+  serials: (raw) => upperHex(raw).match(/.{8}/g),
+  firmware: (raw) => raw.join('.'),
+  ignitionOn: yesNo,
+  learning: yesNo,
+  on: yesNo,
+  openFlaps: ([bits]) => [...namedValues('openFlaps')].flatMap(([b, n]) => (bits & b ? [n] : [])),
+  ignitionAgeSeconds: (raw) => (hex(raw) === 'ffffffff' ? null : uint(raw)),
+  cabinTempC: measured(2),
+  batteryV: measured(100),
+  lastStartV: measured(100),
+  used: slots,
+  lowBattery: slots,
+  nearbySlots: slots,
+};
+
+function readContent(content) {
+  const { kind, from, fields } = layouts.get(content[0]);
+  let at = 1;
+  const { used, lowBattery, serials, ...values } = Object.fromEntries(
+    fields.map(([name, size]) => [
+      name,
+      (READERS[name] ?? uint)(content.subarray(at, (at += size))),
+    ]),
+  );
+  expect(content).toHaveLength(at);
+  const tokens = used?.map((slot) => ({
+    slot,
+    tokenSerial: serials[slot - 1],
+    batteryOk: !lowBattery.includes(slot),
+  }));
+  return { from, message: { kind, ...values, tokens } };
+}
+
+/** Opens and reads each frame from its bytes alone, and holds the rest of its vector to that. */
+function readFrames({ frames }, keys?) {
+  const counters = { phone: 0, unit: 0 };
+  return frames.map(({ from, frame, content: expected, message }) => {
+    let content = bytes(frame).subarray(0, -2);
+    if (content[0] === 0x0f) {
+      expect(content.readUInt32BE(1)).toBe(++counters[from]);
+      content = unseal(content, from === 'phone' ? keys.toUnit : keys.toPhone);
+    } else {
+      expect(content[0]).toBeLessThan(0x0f);
+    }
+    expect(hex(content)).toBe(expected);
+    expect(readContent(content)).toEqual({ from, message });
+    return message;
+  });
+}
+
+const ofKind = (messages, kind) => messages.find((message) => message.kind === kind);
+const inHex = (buffers) => Object.fromEntries(Object.entries(buffers).map(([k, v]) => [k, hex(v)]));
+
+function readConversation(conversation, phoneKey) {
+  const unsealed = conversation.frames.filter(({ frame }) => !frame.startsWith('0f'));
+  const [hello, welcome] = readFrames({ frames: unsealed }).slice(-2);
+  expect(hello.keyId).toBe(hex(hkdf(phoneKey, '', 'VIC1 key id', 3)));
+  const keys = sessionKeys(phoneKey, bytes(hello.nonce), bytes(welcome.nonce));
+  expect(inHex(keys)).toEqual(conversation.sessionKeys);
+  return { keys, messages: readFrames(conversation, keys) };
+}
+
+/** Checks both shares and the unit's confirmation, and returns the unit's answer. */
+function replayPinAuth(messages, { random }, context, phonePin = vectors.pin) {
+  const [x, y] = [random.phone, random.unit].map((draws) =>
+    draws.map(bytes).find(({ length }) => length === 40),
+  );
+  const shareP = phoneShare(pinVerifier(phonePin), x);
+  const answer = unitAnswer(pinVerifier(vectors.pin), context, shareP, y);
+  expect(ofKind(messages, 'pinStart').share).toBe(hex(shareP));
+  expect(ofKind(messages, 'pinReply')).toMatchObject({
+    share: hex(answer.shareV),
+    confirmation: hex(answer.confirmV),
+  });
+  return answer;
+}
+
+test("the CRC gives the page's check value", () => {
+  expect(crc(Buffer.from('123456789'))).toBe(0x29b1);
+});
+
+test.each(SECTIONS)('every frame of %s ends in its CRC and is cut into its packets', (section) => {
+  expect(vectors[section].frames).not.toHaveLength(0);
+  for (const { frame, packets } of vectors[section].frames) {
+    expect(crc(bytes(frame).subarray(0, -2))).toBe(uint(bytes(frame).subarray(-2)));
+    const pieces = frame.match(/(..){1,19}/g);
+    const header = (index) => (index === 0 ? 0x80 : 0) | (index === pieces.length - 1 ? 0x40 : 0);
+    expect(packets).toEqual(pieces.map((piece, index) => hex(Buffer.of(header(index))) + piece));
+  }
+});
+
+test('the samples read as the page says, and cover its every kind and named value', () => {
+  const { samples } = vectors;
+  const keys = sessionKeys(...[samples.phoneKey, samples.phoneNonce, samples.unitNonce].map(bytes));
+  const messages = readFrames(samples, keys);
+  const seen = (field) => new Set(messages.flatMap((message) => message[field] ?? []));
+
+  expect(seen('kind')).toEqual(new Set([...layouts.values()].map(({ kind }) => kind)));
+  for (const field of [...NAMED_FIELDS, 'openFlaps']) {
+    expect(seen(field)).toEqual(new Set(namedValues(field).values()));
+  }
+});
+
+test('the pairing leads from the PIN to the verifier and the phone key', () => {
+  const { messages } = readConversation(vectors.pairing, bytes(vectors.phoneKey));
+  const { confirmP, sharedKey } = replayPinAuth(messages, vectors.pairing, 'VIC1 pair');
+
+  expect(inHex(pinVerifier(vectors.pin))).toEqual(vectors.verifier);
+  expect(ofKind(messages, 'pinProof').confirmation).toBe(hex(confirmP));
+  expect(hex(hkdf(sharedKey, '', 'VIC1 phone key', 32))).toBe(vectors.phoneKey);
+});
+
+test("the reconnect's keys open its frames, and bind its PIN auth", () => {
+  const { keys, messages } = readConversation(vectors.reconnect, bytes(vectors.phoneKey));
+  const context = Buffer.concat([Buffer.from('VIC1 command'), keys.binding]);
+  const { confirmP } = replayPinAuth(messages, vectors.reconnect, context);
+
+  const opening = messages.slice(0, 4).map(({ kind }) => kind);
+  expect(opening).toEqual(['hello', 'welcome', 'identity', 'status']);
+  expect(ofKind(messages, 'pinProof').confirmation).toBe(hex(confirmP));
+  expect(ofKind(messages, 'learnResult').outcome).toBe('added');
+});
+
+test('a wrong PIN is answered, given up and charged', () => {
+  const messages = readFrames(vectors.wrongPin);
+  replayPinAuth(messages, vectors.wrongPin, 'VIC1 pair', vectors.wrongPin.pin);
+
+  expect(messages.slice(2)).toEqual([
+    { kind: 'pinGiveUp', seq: 1 },
+    { kind: 'authFail', seq: 1, reason: 'wrongPin', triesLeft: 2, waitSeconds: 0 },
+  ]);
+});
