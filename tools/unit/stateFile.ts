@@ -1,0 +1,89 @@
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { array, boolean, number, object, string, ValidationError, type ObjectSchema } from 'yup';
+import { UNIT_STATES } from '@/domain/status';
+import { TOKEN_SLOTS } from '@/domain/tokens';
+import { UNIT_FUNCTIONS } from '@/domain/vehicle';
+import type { PinVerifier } from '@/unit/protocol/pinAuth';
+import type { UnitMemory } from '@/unit/standIn/memory';
+
+const FORMAT = 1;
+/** What fits in a scan response. */
+const NAME_LIMIT = 29;
+
+/** The fault switches are left out, so that a restart always brings back a sound unit. */
+type SavedMemory = Omit<UnitMemory, 'pin' | 'switches'> & { pin: PinVerifier };
+
+const flag = boolean().required();
+const count = number().required().integer().min(0);
+const reading = number().defined().nullable();
+const text = string().required();
+const lockout = object({ failures: count, lockedUntil: count }).required();
+
+const savedMemory: ObjectSchema<SavedMemory> = object({
+  serial: text.matches(/^[0-9a-f]{12}$/i),
+  name: text.test((name) => Buffer.byteLength(name ?? '') <= NAME_LIMIT),
+  rssi: number().required(),
+  functions: text.oneOf(UNIT_FUNCTIONS),
+  firmware: text.matches(/^\d+\.\d+\.\d+$/),
+  pin: object({
+    w0: text.matches(/^[0-9a-f]{1,64}$/),
+    L: text.matches(/^04[0-9a-f]{128}$/),
+  }).required(),
+  phoneKeys: array(text.matches(/^[0-9a-f]{64}$/)).required(),
+  lockouts: object({ known: lockout, stranger: lockout }).required(),
+  tokens: array(
+    object({
+      slot: count.min(1).max(TOKEN_SLOTS),
+      tokenSerial: text.matches(/^[0-9a-f]{8}$/i),
+      batteryOk: flag,
+      near: flag,
+    }),
+  ).required(),
+  tokenRevision: count,
+  readings: object({
+    unitState: text.oneOf(UNIT_STATES),
+    alarmEpisode: count,
+    doorFL: flag,
+    doorFR: flag,
+    doorRL: flag,
+    doorRR: flag,
+    trunk: flag,
+    bonnet: flag,
+    ignitionOn: flag,
+    cabinTempC: reading,
+    batteryV: reading,
+    lastStartV: reading,
+  }).required(),
+  ignitionChangedAt: number().required(),
+  executed: array(text).required(),
+});
+
+const savedFile = object({ format: count.oneOf([FORMAT]), memory: savedMemory.required() });
+
+/** Null when the unit has never run here. */
+export function loadState(file: string): SavedMemory | null {
+  if (!existsSync(file)) return null;
+  const content = readFileSync(file, 'utf8');
+  try {
+    return savedFile.validateSync(JSON.parse(content), { strict: true }).memory;
+  } catch (error) {
+    // Both libraries quote the text in their messages, and it holds keys.
+    const cause =
+      error instanceof ValidationError
+        ? `${error.path || 'its content'} is missing or wrong`
+        : 'it is not JSON';
+    throw new Error(
+      `${file} is damaged: ${cause}. It has been left as it is. ` +
+        'Repair it, or move it away to start as a new unit.',
+    );
+  }
+}
+
+/** Returns once the state is on disk, whole. A PIN not yet turned into its verifier is not saved. */
+export function saveState(file: string, { switches: _switches, ...memory }: UnitMemory): void {
+  if (typeof memory.pin === 'string') return;
+  const draft = `${file}.new`;
+  const content = JSON.stringify({ format: FORMAT, memory }, null, 2);
+  writeFileSync(draft, content, { mode: 0o600, flush: true });
+  renameSync(draft, file);
+}
