@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import { systemClock as clock } from '@/unit/Clock';
+import { UnitSession } from '@/unit/session/UnitSession';
+import type { ScanHit } from '@/unit/UnitLink';
+import { BleLink } from '@/utils/bluetooth/BleLink';
+import { Central } from '@/utils/bluetooth/Central';
+import { plugInRadio } from '../support/native/bridge';
+import { afterTest } from './bench';
+import { until } from './until';
+
+const VEHICLE_ID = 'van';
+
+/** The app's real session, link and ble-plx JavaScript, over this radio and on the real clock. */
+export function newPhone(radio) {
+  const { bondManager } = plugInRadio(radio, clock);
+  // The app starts it once per process, and that may have been for an earlier test's phone.
+  bondManager.start({}, () => {});
+  const link = new BleLink(new Central(), clock);
+  const session = new UnitSession({ link, clock, randomBytes });
+  const events = [];
+  session.events.add((event) => events.push(event));
+  const hangUp = () => {
+    session.release();
+    return link.disconnect();
+  };
+  afterTest(hangUp);
+
+  const latest = (wanted) => events.findLast(({ type }) => type === wanted);
+  const has = (type, fields) => until(() => expect(latest(type)).toMatchObject(fields));
+
+  return {
+    link,
+    hangUp,
+    commands: () => session.commands(VEHICLE_ID),
+    has,
+    shows: (snapshot) => has('status', { snapshot }),
+    lists: (tokens) => has('tokens', { tokens }),
+    /** Makes `has` wait for new events. */
+    forgetEvents: () => void events.splice(0),
+
+    findUnit: () =>
+      new Promise<ScanHit>((resolve, reject) => {
+        const stop = session.scan.listen((hit) => {
+          stop();
+          resolve(hit);
+        }, reject);
+      }),
+
+    /** Pairs, and then keeps the connection up as the Dashboard does. */
+    async pair(deviceId, pin) {
+      const save = async ({ key }) => ({
+        vehicleId: VEHICLE_ID,
+        deviceId,
+        loadKey: async () => key,
+      });
+      session.watch(await session.pair(deviceId, pin, save));
+    },
+  };
+}
