@@ -23,7 +23,10 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+  resolver: '<rootDir>/tests/support/native/resolver.js',
+  setupFiles: ['<rootDir>/tests/support/native/setUp.ts'],
+  // A name such as bonds.android.test.ts runs on that system only.
+  testMatch: [`<rootDir>/tests/phone/**/+([^.])?(.${platform}).test.{ts,tsx}`],
 });
 
 module.exports = {
@@ -37,5 +40,7 @@ module.exports = {
     },
     phone('android'),
     phone('ios'),
+    // It reads the output of `npm run build:native`.
+    { displayName: 'bundles', testMatch: ['<rootDir>/tests/bundles/*.test.ts'] },
   ],
 };

@@ -57,7 +57,7 @@ export class BleLink implements UnitLink {
   }
 
   sendFrame(frame: Uint8Array): Promise<void> {
-    return this.connection?.send(frame) ?? Promise.reject(new FaultError('notConnected'));
+    return this.connection?.send(frame) ?? Promise.reject(new FaultError('outOfRange'));
   }
 
   onFrame(listener: (frame: Uint8Array) => void): Cancel {

@@ -70,13 +70,13 @@ export class GattConnection {
   }
 
   send(frame: Uint8Array): Promise<void> {
-    if (!this.established) return Promise.reject(new FaultError('notConnected'));
+    if (!this.established) return Promise.reject(new FaultError('outOfRange'));
     const packets = splitIntoPackets(frame, this.mtu);
     const sent = this.lastSend.then(async () => {
       for (const packet of packets) await this.step(() => this.write(packet));
     });
     this.lastSend = sent.catch(() => {});
-    return sent.catch(() => Promise.reject(new FaultError('linkLost')));
+    return sent.catch((error: unknown) => Promise.reject(toFaultError(error, false)));
   }
 
   /** Falls silent at once, and resolves when the radio is free. */

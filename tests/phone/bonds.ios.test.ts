@@ -1,0 +1,18 @@
+import { AttError } from '../support/native/Radio';
+import { bleRig } from './linkRig';
+
+it.each([
+  [5, 'pairingCancelled'],
+  [15, 'pairingCancelled'],
+  [14, 'bondLost'],
+])('takes ATT error %i on the first read as %s', async (status, fault) => {
+  const rig = bleRig();
+  rig.failOn('read', new AttError(status));
+  expect((await rig.connect()).result).toBe(fault);
+});
+
+it('leaves the removal of a bond to the user', async () => {
+  const rig = bleRig();
+  await rig.connect();
+  expect(await rig.clock.run(rig.link.removeBond(rig.id))).toBe(false);
+});

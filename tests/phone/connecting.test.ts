@@ -1,0 +1,175 @@
+import { Platform } from 'react-native';
+import { sleep } from '@/unit/Clock';
+import { CONNECT_MS, HANG_UP_MS, OPEN_MS, RETRY_PAUSE_MS } from '@/utils/bluetooth/GattConnection';
+import { nativeError } from '../support/native/NativeConnection';
+import { AttError } from '../support/native/Radio';
+import { bleRig, follow, never } from './linkRig';
+
+let rig: ReturnType<typeof bleRig>;
+beforeEach(() => {
+  rig = bleRig();
+});
+
+const connects = () => rig.radio.log.filter((operation) => operation === 'connect').length;
+
+describe('a connect', () => {
+  it('takes one discovery, one subscription and two reads', async () => {
+    await rig.connect();
+    expect(rig.radio.log.join(' ')).toBe('connect exchangeMtu discover read subscribe read');
+  });
+
+  it('leaves no timer behind', async () => {
+    await rig.connect();
+    await rig.clock.run(rig.link.disconnect());
+    expect(rig.clock.pendingTimers).toBe(0);
+  });
+
+  it('waits until the adapter knows its state', async () => {
+    rig.blePlx.setState('Unknown');
+    const connect = await rig.connect(1000);
+    expect(connect.result).toBe('pending');
+    rig.blePlx.setState('PoweredOn');
+    await rig.clock.advance();
+    expect(connect.result).toBe('done');
+  });
+
+  it('gives up on a silent unit after its timeout, and stops dialling', async () => {
+    rig.unit.set({ inRange: false });
+    const connect = await rig.connect(CONNECT_MS - 1);
+    expect(connect.result).toBe('pending');
+    await rig.clock.advance(1);
+    expect(connect.result).toBe('outOfRange');
+    rig.unit.set({ inRange: true });
+    await rig.clock.advance(5000);
+    expect([connects(), rig.unit.peer]).toEqual([1, null]);
+  });
+
+  it('settles even when the system never answers', async () => {
+    rig.delay('discover', never);
+    expect((await rig.connect(OPEN_MS)).result).toBe('outOfRange');
+    expect(rig.blePlx.connectedIds).toEqual([]);
+  });
+
+  it('does not resolve before the subscription is in place', async () => {
+    rig.delay('subscribe', () => sleep(rig.clock, 500));
+    const connect = await rig.connect(499);
+    expect(connect.result).toBe('pending');
+    await expect(rig.link.sendFrame(Uint8Array.of(1))).rejects.toBeDefined();
+    await rig.clock.advance(1);
+    expect(connect.result).toBe('done');
+  });
+
+  it('fails, and hangs up, when the subscription is refused', async () => {
+    rig.failOn('subscribe', new AttError(3));
+    expect((await rig.connect()).result).toBe('outOfRange');
+    expect(rig.unit.peer).toBeNull();
+    expect(rig.onLoss).not.toHaveBeenCalled();
+  });
+
+  it.each(['discover', 'read', 'subscribe'])('fails if the link drops in %s', async (operation) => {
+    rig.delay(operation, async () => rig.unit.set({ inRange: false }));
+    expect((await rig.connect()).result).toBe('outOfRange');
+    expect(rig.onLoss).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ["Android's 133", { errorCode: 201, androidErrorCode: 133 }],
+    ['a link that is still closing', { errorCode: 203 }],
+  ])('tries once more after %s', async (_name, error) => {
+    rig.failOn('connect', nativeError(error), 1);
+    expect((await rig.connect(RETRY_PAUSE_MS)).result).toBe('done');
+    expect(rig.onLoss).not.toHaveBeenCalled();
+
+    rig.failOn('connect', nativeError(error));
+    expect((await rig.connect(OPEN_MS)).result).toBe('outOfRange');
+    expect(connects()).toBe(4);
+  });
+});
+
+describe('hanging up', () => {
+  it('leaves no link behind, at whichever moment of a connect it comes', async () => {
+    let cancelled = 0;
+    for (let ticks = 0; ticks < 200; ticks++) {
+      const connect = follow(rig.link.connect(rig.id));
+      for (let tick = 0; tick < ticks; tick++) await null;
+      void rig.link.disconnect();
+      await rig.clock.advance(2 * HANG_UP_MS);
+      if (connect.result === 'cancelled') cancelled++;
+      else expect(connect.result).toBe('done');
+      expect([ticks, rig.unit.peer, rig.blePlx.connectedIds]).toEqual([ticks, null, []]);
+    }
+    // The moments span the whole connect.
+    expect(cancelled).toBeGreaterThan(20);
+    expect(cancelled).toBeLessThan(200);
+    expect(rig.onLoss).not.toHaveBeenCalled();
+  });
+
+  it('stops dialling a unit that is out of range', async () => {
+    rig.unit.set({ inRange: false });
+    const connect = await rig.connect(1000);
+    await rig.clock.run(rig.link.disconnect());
+    rig.unit.set({ inRange: true });
+    await rig.clock.advance(CONNECT_MS);
+    expect([connect.result, rig.unit.peer]).toEqual(['cancelled', null]);
+  });
+
+  it('is over before the next connect starts', async () => {
+    await rig.connect();
+    const first = rig.unit.peer;
+    const cancel = rig.blePlx.cancelDeviceConnection.bind(rig.blePlx);
+    rig.blePlx.cancelDeviceConnection = (id) => sleep(rig.clock, 400).then(() => cancel(id));
+    void rig.link.disconnect();
+    expect((await rig.connect(1000)).result).toBe('done');
+    expect([null, first]).not.toContain(rig.unit.peer);
+    expect(rig.onLoss).not.toHaveBeenCalled();
+  });
+
+  it('is not waited for without end', async () => {
+    await rig.connect();
+    rig.blePlx.cancelDeviceConnection = never;
+    expect((await rig.connect(HANG_UP_MS, rig.otherId)).result).toBe('done');
+  });
+});
+
+describe('sending', () => {
+  const frame = new Uint8Array(100);
+
+  it('resolves only when the last packet has been answered', async () => {
+    rig = bleRig(23);
+    await rig.connect();
+    rig.delay('write', () => sleep(rig.clock, 100));
+    const send = follow(rig.link.sendFrame(frame));
+    await rig.clock.advance(599);
+    expect(send.result).toBe('pending');
+    await rig.clock.advance(1);
+    expect([send.result, rig.radio.written.length]).toEqual(['done', 6]);
+  });
+
+  it('rejects a refused write, and still sends the next frame', async () => {
+    await rig.connect();
+    rig.failOn('write', new AttError(3), 1);
+    const sends = [frame, frame].map((bytes) => follow(rig.link.sendFrame(bytes)));
+    await rig.clock.advance();
+    expect(sends.map(({ result }) => result)).toEqual(['outOfRange', 'done']);
+  });
+
+  it('never carries a waiting frame over to the next link', async () => {
+    await rig.connect();
+    rig.delay('write', never);
+    const sends = [frame, frame].map((bytes) => follow(rig.link.sendFrame(bytes)));
+    await rig.clock.advance();
+    rig.radio.before = async () => {};
+    await rig.connect();
+    expect(sends.map(({ result }) => result)).toEqual(['cancelled', 'cancelled']);
+    expect(rig.radio.written).toEqual([]);
+  });
+
+  if (Platform.OS === 'android') {
+    it('falls back to 20-byte packets when the MTU request fails', async () => {
+      rig.failOn('exchangeMtu', new AttError(6));
+      expect((await rig.connect(RETRY_PAUSE_MS)).result).toBe('done');
+      await rig.clock.run(rig.link.sendFrame(frame));
+      expect(rig.radio.written.map(({ length }) => length)).toEqual([20, 20, 20, 20, 20, 6]);
+    });
+  }
+});

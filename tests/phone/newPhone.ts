@@ -1,0 +1,13 @@
+import { createPhoneServices } from '@/utils/phoneServices';
+import { FakeClock } from '../support/FakeClock';
+import { plugInRadio } from '../support/native/bridge';
+import { plugInSystem } from '../support/native/plugInSystem';
+import { StandInRadio } from '../support/native/StandInRadio';
+
+/** The phone's real services over fake native modules. `prepare` runs before the app starts. */
+export function newPhone(api = 34, prepare = (_phone) => {}) {
+  const clock = new FakeClock();
+  const phone = { ...plugInSystem(api), ...plugInRadio(new StandInRadio([], clock, 185), clock) };
+  prepare(phone);
+  return { ...phone, ...createPhoneServices(), settle: () => clock.advance() };
+}

@@ -1,0 +1,80 @@
+import { AndroidForegroundServiceType, AndroidImportance } from '@notifee/react-native';
+import { newPhone } from './newPhone';
+
+const van = { id: 'van', name: 'Van' };
+
+let alerts, notifee, system, settle;
+beforeEach(() => {
+  ({ alerts, notifee, system, settle } = newPhone());
+});
+
+it('runs as a quiet connectedDevice service that names and opens the vehicle', async () => {
+  await alerts.keepWatch(van);
+  expect(notifee.service).toMatchObject({
+    title: 'Connected to Van',
+    data: { vehicleId: 'van' },
+    android: {
+      ongoing: true,
+      pressAction: { launchActivity: 'default' },
+      foregroundServiceTypes: [
+        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
+      ],
+    },
+  });
+  const channel = notifee.channels.get(notifee.service.android.channelId);
+  expect(channel.importance).toBe(AndroidImportance.LOW);
+});
+
+it('keeps its task, and so the timers, running until the link ends', async () => {
+  await alerts.keepWatch(van);
+  system.setAppState('background');
+  await settle();
+  expect(notifee.runningTasks.size).toBe(1);
+  await alerts.keepWatch(null);
+  await settle();
+  expect([notifee.service, notifee.runningTasks.size]).toEqual([null, 0]);
+});
+
+it('follows a change of name without a second service', async () => {
+  await alerts.keepWatch(van);
+  system.setAppState('background');
+  await alerts.keepWatch({ ...van, name: '<Bus>' });
+  expect([notifee.service.title, notifee.runningTasks.size]).toEqual(['Connected to &lt;Bus>', 1]);
+});
+
+it('waits for the app to be on screen before it starts', async () => {
+  system.setAppState('background');
+  await alerts.keepWatch(van);
+  expect(notifee.service).toBeNull();
+  system.setAppState('active');
+  await settle();
+  expect(notifee.service.title).toBe('Connected to Van');
+});
+
+it('does not start for a link that ended while it waited', async () => {
+  system.setAppState('background');
+  await alerts.keepWatch(van);
+  await alerts.keepWatch(null);
+  system.setAppState('active');
+  await settle();
+  expect(notifee.service).toBeNull();
+});
+
+it('ends stopped when the link is lost at any moment of the start', async () => {
+  for (let ticks = 0; ticks < 20; ticks++) {
+    void alerts.keepWatch(van);
+    for (let tick = 0; tick < ticks; tick++) await null;
+    void alerts.keepWatch(null);
+    await settle();
+    expect([ticks, notifee.service, notifee.runningTasks.size]).toEqual([ticks, null, 0]);
+  }
+});
+
+it('reports a refused start, and tries again on the next return to the screen', async () => {
+  jest.spyOn(notifee, 'displayNotification').mockRejectedValueOnce(new Error('refused'));
+  await expect(alerts.keepWatch(van)).rejects.toThrow('refused');
+  system.setAppState('background');
+  system.setAppState('active');
+  await settle();
+  expect(notifee.service).not.toBeNull();
+});
