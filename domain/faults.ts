@@ -10,15 +10,18 @@ export type LinkFault =
   | 'bondLost'
   | 'cancelled';
 
+const REFUSALS = [
+  'notAuthorized',
+  'ignitionOn',
+  'alarmActive',
+  'stateUnknown',
+  'slotsFull',
+  'noSuchToken',
+  'refused',
+] as const;
+
 /** Why the unit will not carry out a command. */
-export type Refusal =
-  | 'notAuthorized'
-  | 'ignitionOn'
-  | 'alarmActive'
-  | 'stateUnknown'
-  | 'slotsFull'
-  | 'noSuchToken'
-  | 'refused';
+export type Refusal = (typeof REFUSALS)[number];
 
 export type AuthFault = 'wrongPin' | 'lockedOut' | 'keyRefused' | 'unsupportedVersion';
 
@@ -52,6 +55,11 @@ export class FaultError extends Error {
 
 export function faultOf(error: unknown): Fault {
   return error instanceof FaultError ? error.fault : 'unexpected';
+}
+
+/** After a refusal the command has certainly not run. After any other fault it may have. */
+export function isRefusal(fault: Fault): boolean {
+  return REFUSALS.some((refusal) => refusal === fault);
 }
 
 /** Trying again unasked would only repeat these, or raise the system's pairing dialog again. */

@@ -48,8 +48,8 @@ export function formatDuration({ startedAt, endedAt }: ParkingSession, now: numb
     .join(':');
 }
 
-function changedSince(previous: StatusSnapshot, changedAt: string, now: string): boolean {
-  const lastSeen = Date.parse(previous.receivedAt);
+function changedSince(seenAt: string, changedAt: string, now: string): boolean {
+  const lastSeen = Date.parse(seenAt);
   const slack = CLOCK_SLACK_MS + Math.abs(Date.parse(now) - lastSeen) * CLOCK_DRIFT;
   return Date.parse(changedAt) > lastSeen + slack;
 }
@@ -70,6 +70,11 @@ export function followIgnition(
 
   if (next.ignitionOn) return stopAuto(changedAt);
   if (previous.ignitionOn) return startAuto(sessions);
-  const missedDrive = next.ignitionChangedAt && changedSince(previous, changedAt, next.receivedAt);
-  return missedDrive ? startAuto(stopAuto(previous.receivedAt)) : sessions;
+  const missedDrive =
+    next.ignitionChangedAt && changedSince(previous.receivedAt, changedAt, next.receivedAt);
+  if (!missedDrive) return sessions;
+  // Parking is stored before the snapshot, so after a kill this drive may be on record already.
+  const startedAt = openSession(sessions)?.startedAt;
+  const recorded = startedAt && !changedSince(startedAt, changedAt, next.receivedAt);
+  return recorded ? sessions : startAuto(stopAuto(previous.receivedAt));
 }

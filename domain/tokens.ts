@@ -1,4 +1,6 @@
 export const TOKEN_SLOTS = 8;
+/** The earliest are kept, so that a flood of changes cannot push the owner's own token out. */
+export const VANISHED_LIMIT = 64;
 
 /** A token as the unit reports it. */
 export interface UnitToken {
@@ -69,7 +71,7 @@ export function reconcile(book: TokenBook | undefined, list: UnitToken[], now: s
   return {
     ...before,
     tokens,
-    vanished: [...before.vanished, ...lost].filter(isGone),
+    vanished: [...before.vanished, ...lost].filter(isGone).slice(0, VANISHED_LIMIT),
     adding: before.adding && unexplained.length === 0,
     addedSerial: null,
   };

@@ -20,6 +20,6 @@ export const tokensRead = createAction<{
   vehicleId: string;
   tokens: UnitToken[];
   at: string;
-  /** No command is under way, so this list is the last word on any earlier one. */
+  /** No token command is under way, so this list is the last word on any earlier one. */
   settled: boolean;
 }>('tokensRead');

@@ -11,7 +11,7 @@ import { selectIsLive } from '../selectors';
 import { deviceChanged, type SaveProblem } from '../slices/device';
 import { rowKey, setAsideKey, type RowAddress } from './keys';
 import { readRows } from './readRows';
-import { encodeRecord, FORMAT, VEHICLE_TABLES } from './records';
+import { encodeRecord, FORMAT, VEHICLE_TABLES, WAITS_FOR } from './records';
 import { sweep } from './sweep';
 import { Vault, type SecretKind } from './Vault';
 
@@ -96,29 +96,41 @@ export class Persistence {
     return this.vault.read(kind, vehicleId);
   }
 
-  /** `claim` gives the secret its owner in the store, before any sweep can see it without one. */
-  writeSecret(kind: SecretKind, id: string, value: string, claim: UnknownAction): Promise<void> {
-    return this.commit(() => this.vault.write(kind, id, value), claim);
+  /** `claims` give the secret its owner in the store, before any sweep can see it without one. */
+  writeSecret(
+    kind: SecretKind,
+    id: string,
+    value: string,
+    ...claims: UnknownAction[]
+  ): Promise<void> {
+    return this.commit(() => this.vault.write(kind, id, value), claims);
   }
 
   /** The vehicle is gone the moment that its own row is. The rest is swept up after it. */
-  async removeVehicle(vehicle: Vehicle): Promise<void> {
+  removeVehicle(vehicle: Vehicle): Promise<void> {
     const key = rowKey({ table: 'vehicles', vehicleId: vehicle.id });
-    await this.commit(() => {
+    return this.commit(() => {
       this.written.delete(key);
       return this.services.rows.removeItem(key);
-    }, vehicleRemoved(vehicle));
-    await this.saveAndSweep();
+    }, [vehicleRemoved(vehicle)]);
   }
 
-  private commit(write: () => Promise<void>, thenDispatch: UnknownAction): Promise<void> {
+  private get loaded(): boolean {
+    return this.store.getState().device.startup === 'ready';
+  }
+
+  /** The write may fail halfway, or its owner may go meanwhile, so a sweep always follows. */
+  private commit(write: () => Promise<void>, thenDispatch: UnknownAction[]): Promise<void> {
     return this.inTurn(async () => {
-      await write().catch(() => {
-        this.sweepOwed = true;
-        throw new FaultError('notSaved');
-      });
-      this.store.dispatch(thenDispatch);
-    });
+      const saved =
+        this.loaded &&
+        (await write().then(
+          () => true,
+          () => false,
+        ));
+      if (!saved) throw new FaultError('notSaved');
+      thenDispatch.forEach((action) => this.store.dispatch(action));
+    }).finally(() => this.saveAndSweep());
   }
 
   private inTurn(task: () => Promise<void>): Promise<void> {
@@ -128,8 +140,8 @@ export class Persistence {
   }
 
   private async pass(): Promise<void> {
+    if (!this.loaded) return;
     const state = this.store.getState();
-    if (state.device.startup !== 'ready') return;
     const { steadyToo, sweepOwed } = this;
     this.steadyToo = this.sweepOwed = false;
     let saveProblem: SaveProblem | null = null;
@@ -138,29 +150,46 @@ export class Persistence {
     };
 
     for (const [key, text] of this.damaged) await this.setAside(key, text).catch(note);
+    await this.writeChanges(state, steadyToo, note);
+    if (sweepOwed) await this.sweep(state).catch(note);
+    // What could not be written or removed may have left something that a later sweep must take.
+    if (saveProblem) this.sweepOwed = true;
+    if (saveProblem !== state.device.saveProblem) {
+      this.store.dispatch(deviceChanged({ saveProblem }));
+    }
+  }
+
+  private async writeChanges(
+    state: AppState,
+    steadyToo: boolean,
+    note: (error: unknown) => void,
+  ): Promise<void> {
     const written = new Map<string, unknown>();
+    const behind = new Set<string>();
     for (const [address, value] of rowsOf(state)) {
       const key = rowKey(address);
       const before = this.written.get(key);
       written.set(key, before);
       if (value === before || this.damaged.has(key)) continue;
+      const first = WAITS_FOR[address.table];
+      if (first && behind.has(rowKey({ ...address, table: first }))) continue;
       const canWait =
         address.table === 'snapshots' &&
         selectIsLive(state, address.vehicleId!) &&
         isSteady(before as StatusSnapshot | undefined, value as StatusSnapshot);
       if (canWait && !steadyToo) continue;
       await this.writeRow(address, value).then(() => written.set(key, value), note);
+      if (written.get(key) !== value) behind.add(key);
     }
     this.written = written;
+  }
 
-    if (sweepOwed) {
-      await sweep(this.services.rows, this.vault, state.vehicles).catch((error: unknown) => {
-        this.sweepOwed = true;
-        note(error);
-      });
-    }
-    if (saveProblem !== state.device.saveProblem)
-      this.store.dispatch(deviceChanged({ saveProblem }));
+  /** A PIN stays while the store or the stored row says that it is saved. */
+  private sweep({ vehicles }: AppState): Promise<void> {
+    return sweep(this.services.rows, this.vault, vehicles, (vehicleId) => {
+      const stored = this.written.get(rowKey({ table: 'vehicles', vehicleId }));
+      return [vehicles[vehicleId], stored as Vehicle | undefined].some((row) => row?.pinSaved);
+    });
   }
 
   private async writeRow(address: RowAddress, value: unknown): Promise<void> {

@@ -35,7 +35,8 @@ export async function readRows(
     const entries = vehicleIds.flatMap((vehicleId) => {
       const key = rowKey({ table, vehicleId });
       // With the book lost no token can be vouched for, and an empty one has them all flagged.
-      const value = table === 'tokenBooks' && damaged.has(key) ? EMPTY_BOOK : values.get(key);
+      if (table === 'tokenBooks' && !values.has(key)) values.set(key, EMPTY_BOOK);
+      const value = values.get(key);
       return value ? [[vehicleId, value]] : [];
     });
     return [table, Object.fromEntries(entries)];

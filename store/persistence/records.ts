@@ -38,6 +38,12 @@ export const VEHICLE_TABLES = ['parking', 'snapshots', 'tokenBooks', 'vehicles']
 export type VehicleTable = (typeof VEHICLE_TABLES)[number];
 export type Table = keyof SavedState | 'format';
 
+/** A row that would tell a lie without the other is not written while the other cannot be. */
+export const WAITS_FOR: Partial<Record<Table, VehicleTable>> = {
+  snapshots: 'parking',
+  vehicles: 'tokenBooks',
+};
+
 const isToken = shape<Token>({
   slot: isNumber,
   tokenSerial: isText,
@@ -122,6 +128,8 @@ export function decodeRecord(table: Table, text: string, vehicleId?: string): un
     const value: unknown = JSON.parse(text);
     if (!CHECKS[table](value)) return undefined;
     if (table === 'vehicles' && (value as Vehicle).id !== vehicleId) return undefined;
+    if (table === 'snapshots' && (value as StatusSnapshot).vehicleId !== vehicleId)
+      return undefined;
     if (table !== 'parking') return value;
     return Object.freeze(
       (value as StoredSession[]).map(([id, startedAt, endedAt, source]): ParkingSession => ({

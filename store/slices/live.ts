@@ -1,7 +1,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { addReading, EMPTY_TRACE, type BatteryTrace } from '@/domain/batteryTrace';
 import type { Fault } from '@/domain/faults';
-import { statusReceived, tokensRead } from '../actions';
+import { statusReceived, tokensRead, vehicleRemoved } from '../actions';
 
 export type Phase = 'disconnected' | 'connecting' | 'connected';
 
@@ -55,8 +55,11 @@ export const liveSlice = createSlice({
         };
       })
       .addCase(tokensRead, (live, { payload }) => {
-        live.tokensCurrent = live.phase === 'connected' && live.vehicleId === payload.vehicleId;
-      }),
+        if (live.vehicleId === payload.vehicleId) live.tokensCurrent = live.phase === 'connected';
+      })
+      .addCase(vehicleRemoved, (live, { payload }) =>
+        live.vehicleId === payload.id ? IDLE : live,
+      ),
 });
 
 export const { connecting, disconnected } = liveSlice.actions;

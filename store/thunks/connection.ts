@@ -13,7 +13,8 @@ export function targetOf({ id, deviceId }: Vehicle, persistence: Persistence): T
     deviceId,
     async loadKey() {
       const key = await persistence.readSecret('key', id);
-      return key ? hexToBytes(key) : null;
+      // A damaged key is as good as none: pairing again is the way out of both.
+      return key && /^([0-9a-f]{2})+$/.test(key) ? hexToBytes(key) : null;
     },
   };
 }

@@ -1,6 +1,8 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { FaultError } from '@/domain/faults';
 import { DEFAULT_LOW_VOLTAGE, type Vehicle } from '@/domain/vehicle';
 import type { PairedUnit, Target } from '@/unit/session/types';
+import { tokensRead } from '../actions';
 import { selectVehicleList } from '../selectors';
 import { pinAccepted } from '../slices/lockouts';
 import { vehicleAdded, vehicleChanged } from '../slices/vehicles';
@@ -20,7 +22,7 @@ export function pairVehicle({ pin, deviceId, name, plate }: PairingForm): Thunk<
   return async (dispatch, getState, { session, persistence, clock, newId }) => {
     let paired!: Paired;
 
-    const save = async ({ key, unitSerial, functions }: PairedUnit): Promise<Target> => {
+    const save = async ({ key, unitSerial, functions, tokens }: PairedUnit): Promise<Target> => {
       dispatch(pinAccepted(deviceId));
       const known = selectVehicleList(getState()).find((saved) => saved.unitSerial === unitSerial);
       const vehicle: Vehicle = known
@@ -38,10 +40,12 @@ export function pairVehicle({ pin, deviceId, name, plate }: PairingForm): Thunk<
             createdAt: new Date(clock.now()).toISOString(),
           };
       const { id } = vehicle;
-      const claim = known ? vehicleChanged({ id, deviceId }) : vehicleAdded(vehicle);
-      await persistence.writeSecret('key', id, bytesToHex(key), claim);
+      const baseline = tokensRead({ vehicleId: id, tokens, at: vehicle.createdAt, settled: true });
+      const claims = known ? [vehicleChanged({ id, deviceId })] : [vehicleAdded(vehicle), baseline];
+      await persistence.writeSecret('key', id, bytesToHex(key), ...claims);
       // The installer may have changed the PIN, which is the usual reason to pair again.
-      if (vehicle.pinSaved) await persistence.writeSecret('pin', id, pin, claim);
+      if (vehicle.pinSaved) await persistence.writeSecret('pin', id, pin);
+      if (!getState().vehicles[id]) throw new FaultError('cancelled');
       paired = { vehicle, alreadySaved: known !== undefined };
       return targetOf(vehicle, persistence);
     };

@@ -8,6 +8,7 @@ export function changeSessions(
   change: (sessions: ParkingSession[], now: string) => ParkingSession[],
 ): Thunk {
   return (dispatch, getState, { clock }) => {
+    if (!getState().vehicles[vehicleId]) return;
     const before = selectSessions(getState(), vehicleId);
     const sessions = change(before, new Date(clock.now()).toISOString());
     if (sessions !== before) dispatch(sessionsReplaced({ vehicleId, sessions }));

@@ -24,10 +24,12 @@ export function runCommand<Result>(
     const { vehicles, command } = getState();
     if (command.kind) throw new FaultError('busy');
     const commands = session.commands(vehicleId);
-    const { deviceId } = vehicles[vehicleId]!;
+    const deviceId = vehicles[vehicleId]?.deviceId;
+    if (!deviceId) throw new FaultError('notConnected');
     dispatch(commandStarted(kind));
     try {
-      const pin = typedPin ?? (await persistence.readSecret('pin', vehicleId));
+      // A saved PIN that cannot be read is dropped like a wrong one, so that the owner can type it.
+      const pin = typedPin ?? (await persistence.readSecret('pin', vehicleId).catch(() => null));
       if (pin === null) throw new FaultError('wrongPin');
       const onAccepted = (): void => void dispatch(pinAccepted(deviceId));
       return await dispatch(tryPin(deviceId, 'command', () => run(commands, { pin, onAccepted })));

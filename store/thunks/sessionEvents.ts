@@ -48,7 +48,7 @@ export function takeSessionEvent(event: SessionEvent): Thunk {
         return dispatch(takeStatus(vehicle, event));
       case 'tokens': {
         const at = new Date(clock.now()).toISOString();
-        const settled = command.kind === null;
+        const settled = command.kind !== 'learn' && command.kind !== 'remove';
         return void dispatch(tokensRead({ vehicleId, tokens: event.tokens, at, settled }));
       }
       case 'learning':

@@ -1,4 +1,4 @@
-import { FaultError, type Fault } from '@/domain/faults';
+import { FaultError, faultOf, isRefusal, type Fault } from '@/domain/faults';
 import { TOKEN_SLOTS, type UnitToken } from '@/domain/tokens';
 import type { Authority, Commands, LearnResult } from '@/unit/session/Commands';
 import { selectIsLive, selectTokenBook, selectTokensCurrent } from '../selectors';
@@ -7,33 +7,45 @@ import { intentNoted, type TokenIntent } from '../slices/tokenBooks';
 import type { Thunk } from '../types';
 import { runCommand } from './runCommand';
 
+/** True when the list may have changed in a way that the phone has yet to read. */
+function awaitsList(result: LearnResult | void): boolean {
+  return result?.outcome === 'added' || result?.outcome === 'unknown';
+}
+
 /**
  * Stores what this phone is about to ask before it asks, so that a change found after a lost link
- * or a kill is not blamed on someone else. The next list that is read settles the matter.
+ * or a kill is not blamed on someone else. The unit's answer or its next list settles the matter.
  */
-function runTokenCommand<Result>(
+function runTokenCommand<Result extends LearnResult | void>(
   vehicleId: string,
   intent: TokenIntent,
   pin: string | null,
   run: (commands: Commands, authority: Authority) => Promise<Result>,
 ): Thunk<Promise<Result>> {
   return async (dispatch, _, { session, persistence }) => {
-    let mayHaveRun = false;
+    let noted = false;
     const withIntent = async (
       commands: Commands,
       authority: Required<Authority>,
     ): Promise<Result> => {
+      noted = true;
       dispatch(intentNoted({ vehicleId, intent }));
       await persistence.save();
+      let inDoubt = false;
       const onAccepted = (): void => {
-        mayHaveRun = true;
+        inDoubt = true;
         authority.onAccepted();
       };
       try {
-        return await run(commands, { ...authority, onAccepted });
+        const result = await run(commands, { ...authority, onAccepted });
+        inDoubt = awaitsList(result);
+        return result;
+      } catch (error) {
+        if (isRefusal(faultOf(error))) inDoubt = false;
+        throw error;
       } finally {
         const withdrawn = intent.adding ? { adding: false } : { removingSerial: null };
-        if (!mayHaveRun) dispatch(intentNoted({ vehicleId, intent: withdrawn }));
+        if (!inDoubt) dispatch(intentNoted({ vehicleId, intent: withdrawn }));
       }
     };
     try {
@@ -41,7 +53,7 @@ function runTokenCommand<Result>(
         runCommand(vehicleId, intent.adding ? 'learn' : 'remove', pin, withIntent),
       );
     } finally {
-      if (mayHaveRun) session.connected(vehicleId)?.readTokens();
+      if (noted) session.connected(vehicleId)?.readTokens();
     }
   };
 }

@@ -17,8 +17,9 @@ export function deleteVehicle(vehicleId: string): Thunk<Promise<void>> {
   return async (dispatch, getState, { session, persistence, link }) => {
     const vehicle = getState().vehicles[vehicleId];
     if (!vehicle) return;
-    session.forget(vehicleId);
     await persistence.removeVehicle(vehicle);
+    // Only now can no screen connect to it again, and a failed delete keeps its connection.
+    session.forget(vehicleId);
     const bondRemoved = await link.removeBond(vehicle.deviceId).catch(() => false);
     if (!bondRemoved) dispatch(deviceChanged({ bondLeftFor: vehicle.name }));
   };

@@ -3,8 +3,7 @@ import { forgetPin } from '@/store/thunks/runCommand';
 import { deleteVehicle, savePin } from '@/store/thunks/vehicles';
 import { startParking } from '@/store/thunks/parking';
 import { onboardedPhone, pairedPhone } from '../support/FakePhone';
-
-const fault = (promise) => promise.then(() => null).catch((error) => error.fault);
+import { fault } from '../support/standIns';
 
 test('no PIN or key is in the store or in plain storage', async () => {
   const phone = await onboardedPhone();

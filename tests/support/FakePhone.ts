@@ -6,7 +6,7 @@ import { Listeners } from '@/unit/Listeners';
 import { deviceIdOf, StandInLink } from '@/unit/standIn/StandInLink';
 import { standIns } from './standIns';
 
-const never = new Promise(() => {});
+const never = () => new Promise(() => {});
 
 /** A phone that runs the real store and session, beside two stand-in units, on a fake clock. */
 export class FakePhone {
@@ -14,8 +14,10 @@ export class FakePhone {
   secrets = new Map<string, string>();
   /** Every write and removal, in order. */
   writes = [];
-  /** Runs before each of them. It may throw, or kill the app. */
-  beforeWrite = (_key) => {};
+  /** Runs before each of them. It may throw, wait, kill the app, or `apply` the write itself. */
+  beforeWrite = (_key, _apply) => {};
+  /** Runs before each read of a row or a secret. It may throw or wait. */
+  beforeRead = (_key) => {};
   alerts = [];
   watched = null;
   haptics = 0;
@@ -33,6 +35,10 @@ export class FakePhone {
 
   get state() {
     return this.store.getState();
+  }
+
+  get session() {
+    return this.store.dispatch((_, __, { session }) => session);
   }
 
   /** Dispatches, and lets all that follows settle with no time passing. */
@@ -60,16 +66,22 @@ export class FakePhone {
     this.kill = () => {
       alive = false;
       timers.forEach((stop) => stop());
-      link.connect = () => never;
+      link.connect = never;
       link.disconnect();
       this.watched = null;
     };
     const write = (map) => async (key, value?) => {
-      if (alive) this.beforeWrite(key);
-      if (!alive) return never;
-      this.writes.push(key);
-      if (value === undefined) map.delete(key);
-      else map.set(key, value);
+      const apply = () => {
+        this.writes.push(key);
+        if (value === undefined) map.delete(key);
+        else map.set(key, value);
+      };
+      if (alive) await this.beforeWrite(key, apply);
+      return alive ? apply() : never();
+    };
+    const read = (map) => async (key) => {
+      await this.beforeRead(key);
+      return map.get(key) ?? null;
     };
 
     this.store = createStore({
@@ -77,12 +89,12 @@ export class FakePhone {
       clock,
       rows: {
         getAllKeys: async () => [...this.rows.keys()],
-        multiGet: async (keys) => keys.map((key) => [key, this.rows.get(key) ?? null]),
+        multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await read(this.rows)(key)])),
         setItem: write(this.rows),
         removeItem: write(this.rows),
       },
       secrets: {
-        get: async (key) => this.secrets.get(key) ?? null,
+        get: read(this.secrets),
         set: write(this.secrets),
         remove: write(this.secrets),
       },
@@ -105,6 +117,14 @@ export class FakePhone {
     });
     await this.clock.advance();
     return this;
+  }
+
+  /** Makes writes to keys with this prefix wait until the returned function is called. */
+  holdWrites(prefix = '') {
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    this.beforeWrite = (key) => key.startsWith(prefix) && held;
+    return () => (release(), this.clock.advance());
   }
 
   async pair({ unit = this.unit, name = 'Van', pin = '1234' } = {}) {

@@ -15,15 +15,40 @@ export function standIns({ mtu = 23, seed = 'stand-ins' } = {}) {
   return { clock, randomBytes, unit, otherUnit, link, deviceId: deviceIdOf(unit) };
 }
 
-/** Makes the unit lose the next `count` messages that match. */
-export function lose(unit, matches, count = 1) {
-  const earlier = unit.intercept;
-  unit.intercept = (message, send) => {
+function dropping(earlier, matches, count) {
+  return (message, passOn) => {
     const hit = typeof matches === 'string' ? message.kind === matches : matches(message);
     if (hit && count > 0) count--;
-    else earlier(message, send);
+    else earlier(message, passOn);
   };
 }
+
+/** Makes the unit lose the next `count` messages that match. */
+export function lose(unit, matches, count = 1) {
+  unit.intercept = dropping(unit.intercept, matches, count);
+}
+
+/** Makes the unit miss the phone's next `count` messages that match. */
+export function miss(unit, matches, count = 1) {
+  unit.overhear = dropping(unit.overhear, matches, count);
+}
+
+/** Runs `happen` in place of the unit's next message of this kind. */
+export function insteadOf(unit, kind, happen) {
+  const earlier = unit.intercept;
+  unit.intercept = (message, send) => {
+    if (message.kind !== kind) return earlier(message, send);
+    unit.intercept = earlier;
+    happen(() => send(message));
+  };
+}
+
+/** The fault that a promise rejects with, or null. */
+export const fault = (promise) =>
+  promise.then(
+    () => null,
+    (error) => error.fault ?? error,
+  );
 
 /** Records every packet in the air. */
 export function record(link) {

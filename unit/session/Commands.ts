@@ -1,5 +1,5 @@
 import { ANSWER_MS, LEARN_MS } from '@/constants/timings';
-import { FaultError } from '@/domain/faults';
+import { FaultError, faultOf } from '@/domain/faults';
 import { findToken, type LearnOutcome, type UnitToken } from '@/domain/tokens';
 import { valetRefusal } from '@/domain/valet';
 import type { Listeners } from '../Listeners';
@@ -81,6 +81,10 @@ export class Commands {
       try {
         await this.authorize(authority);
         return this.learnWanted ? await this.learn() : { outcome: 'cancelled' };
+      } catch (error) {
+        // Only the unit's answers may have been lost, leaving it in learn mode.
+        if (faultOf(error) === 'noResponse') this.cancelLearning();
+        throw error;
       } finally {
         this.learnWanted = false;
       }
@@ -99,7 +103,9 @@ export class Commands {
     return this.channel.request<LearnResult>({ kind: 'learnStart', seq }, (message, allow) => {
       if (message.kind === 'learnResult' && message.seq === seq) {
         const { outcome, tokenSerial } = message;
-        if (outcome === 'added') this.reports.emit({ type: 'tokenAdded', tokenSerial });
+        // After a cancel nobody was watching, so the owner has to confirm whose token it is.
+        const vouched = outcome === 'added' && this.learnWanted;
+        if (vouched) this.reports.emit({ type: 'tokenAdded', tokenSerial });
         return { outcome, tokenSerial };
       }
       const learning = message.kind === 'status' ? message.learning : undefined;

@@ -20,7 +20,8 @@ export class Connection {
   tokenList: Message<'tokenList'> | null = null;
 
   private identity: Message<'identity'> | null = null;
-  private lastStatusAt = 0;
+  private silentSince = 0;
+  private listOwed = false;
   private readonly silence: Timer;
   private readonly listRequestPause: Timer;
 
@@ -55,23 +56,26 @@ export class Connection {
       await this.channel.request({ kind: 'tokenListRequest' }, () => this.tokenList ?? undefined);
     }
     const { serial, functions } = this.identity!;
-    return { key, unitSerial: serial, functions };
+    return { key, unitSerial: serial, functions, tokens: this.tokenList!.tokens };
   }
 
+  /** Asks again on later statuses until a list has come. */
   readTokens(): void {
+    this.listOwed = true;
     void this.channel.send({ kind: 'tokenListRequest' });
   }
 
   /** Timers stand still while the app is suspended, so silence is also judged by the time. */
   dropIfStale(): boolean {
-    const age = Math.abs(this.parts.clock.now() - this.lastStatusAt);
-    const stale = this.status !== null && age > SILENCE_MS;
+    const age = Math.abs(this.parts.clock.now() - this.silentSince);
+    const stale = this.silence.running && age > SILENCE_MS;
     if (stale) this.channel.close('linkLost');
     return stale;
   }
 
   private expectStatus(): void {
     this.channel.throwIfClosed();
+    this.silentSince = this.parts.clock.now();
     this.silence.start(SILENCE_MS, () => this.channel.close('noResponse'));
   }
 
@@ -85,22 +89,22 @@ export class Connection {
       this.receiveStatus(message, this.identity);
     } else if (message.kind === 'tokenList' && this.status) {
       this.tokenList = message;
+      this.listOwed = false;
       this.reports.emit({ type: 'tokens', tokens: message.tokens });
     }
   }
 
   private receiveStatus(status: Message<'status'>, identity: Message<'identity'>): void {
-    this.lastStatusAt = this.parts.clock.now();
     this.expectStatus();
     const list = this.tokenList?.revision === status.tokenRevision ? this.tokenList.tokens : null;
     const nearby = list?.filter(({ slot }) => status.nearbySlots.includes(slot));
     this.status = {
       type: 'status',
-      snapshot: toSnapshot(status, identity.firmware, this.lastStatusAt, this.status?.snapshot),
+      snapshot: toSnapshot(status, identity.firmware, this.silentSince, this.status?.snapshot),
       functions: identity.functions,
       nearbySerials: nearby?.map(({ tokenSerial }) => tokenSerial) ?? null,
     };
-    const askForList = !list && !this.listRequestPause.running;
+    const askForList = (!list || this.listOwed) && !this.listRequestPause.running;
     if (askForList) this.listRequestPause.start(SECOND_MS, () => {});
     this.reports.emit(this.status);
     if (askForList) this.readTokens();

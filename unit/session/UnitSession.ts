@@ -1,15 +1,18 @@
 import { RETRY_MS } from '@/constants/timings';
 import { FaultError, faultOf, needsOwner, type Fault } from '@/domain/faults';
 import { Timer, type Cancel } from '../Clock';
-import { Listeners } from '../Listeners';
 import type { Commands } from './Commands';
 import { Connection } from './Connection';
+import { EventQueue } from './EventQueue';
 import { SharedScan } from './SharedScan';
 import type { PairedUnit, SessionEvent, SessionParts, Target } from './types';
 
-/** Keeps the phone connected to at most one vehicle. */
+/**
+ * Keeps the phone connected to at most one vehicle. Closing a connection runs listeners, which may
+ * call back in, so each method sets its own state first.
+ */
 export class UnitSession {
-  readonly events = new Listeners<SessionEvent>();
+  readonly events = new EventQueue<SessionEvent>();
   readonly scan: SharedScan;
 
   private target: Target | null = null;
@@ -48,8 +51,9 @@ export class UnitSession {
    * leaves a live connection, or an attempt under way, as it is.
    */
   watch(target: Target): Cancel {
-    if (this.target?.vehicleId !== target.vehicleId) this.release();
+    const switching = this.target?.vehicleId !== target.vehicleId || this.pairing !== null;
     this.target = target;
+    if (switching) this.hangUp();
     const watcher = (this.watcher = Symbol());
     this.tryAgain();
     return () => {
@@ -69,13 +73,15 @@ export class UnitSession {
   }
 
   forget(vehicleId: string): void {
-    if (this.target?.vehicleId === vehicleId) this.release();
+    if (this.target?.vehicleId !== vehicleId) return;
+    this.target = null;
+    if (this.connection === this.pairing) this.stopRetrying();
+    else this.hangUp();
   }
 
   release(): void {
-    this.stopRetrying();
-    this.connection?.channel.close('cancelled');
     this.target = null;
+    this.hangUp();
   }
 
   /** Says why Bluetooth cannot be used, or with null that it can again. */
@@ -100,9 +106,10 @@ export class UnitSession {
     save: (unit: PairedUnit) => Promise<Target>,
   ): Promise<Target> {
     if (this.pairing) throw new FaultError('busy');
-    this.connection?.channel.close('cancelled');
-    this.stopSearching();
+    const previous = this.connection;
     const connection = (this.pairing = this.newConnection());
+    this.stopSearching();
+    previous?.channel.close('cancelled');
     try {
       await connection.channel.open(deviceId);
       const target = await save(await connection.pair(pin));
@@ -112,7 +119,7 @@ export class UnitSession {
       connection.channel.close(faultOf(error));
       throw error;
     } finally {
-      this.pairing = null;
+      if (this.pairing === connection) this.pairing = null;
       this.search();
     }
   }
@@ -121,21 +128,30 @@ export class UnitSession {
     this.pairing?.channel.close('cancelled');
   }
 
+  private hangUp(): void {
+    this.stopRetrying();
+    this.connection?.channel.close('cancelled');
+  }
+
   private adopt(connection: Connection, target: Target): void {
+    if (connection !== this.connection) return;
     const { vehicleId } = target;
-    this.events.emit({ type: 'tokens', tokens: connection.tokenList!.tokens, vehicleId });
-    if (connection === this.connection && connection.status) {
-      this.target = target;
-      this.pairing = null;
-      this.waitingForOwner = false;
-      this.forward(connection, vehicleId);
-      this.events.emit({ ...connection.status, vehicleId });
-    }
+    if (this.target?.vehicleId !== vehicleId) this.stopRetrying();
+    this.target = target;
+    this.pairing = null;
+    this.waitingForOwner = false;
+    this.forward(connection, vehicleId);
+    this.events.emit(
+      { type: 'tokens', tokens: connection.tokenList!.tokens, vehicleId },
+      { ...connection.status!, vehicleId },
+    );
   }
 
   private newConnection(): Connection {
     const connection = (this.connection = new Connection(this.parts));
-    connection.channel.closing.add(() => (this.connection = null));
+    connection.channel.closing.add(() => {
+      if (this.connection === connection) this.connection = null;
+    });
     return connection;
   }
 
@@ -160,6 +176,7 @@ export class UnitSession {
       const key = await loadKey();
       if (!key) throw new FaultError('keyRefused');
       await connection.channel.open(deviceId);
+      connection.channel.throwIfClosed();
       if (!announce) this.events.emit({ type: 'connecting', vehicleId });
       await connection.resume(key);
       if (connection === this.connection) this.stopSearching();
@@ -170,7 +187,7 @@ export class UnitSession {
 
   private shouldRetry(): boolean {
     const possible = !this.connection && !this.waitingForOwner && !this.radioFault;
-    return possible && this.watcher !== null && this.visible;
+    return possible && this.target !== null && this.watcher !== null && this.visible;
   }
 
   private tryNow(): void {

@@ -40,7 +40,7 @@ export async function provePin(channel: Channel, pin: string): Promise<Uint8Arra
   const prover = await startPinProof(pin, {
     binding: channel.codec.binding,
     randomBytes,
-    pause: () => sleep(clock, 0),
+    pause: () => sleep(clock, 0).then(() => channel.throwIfClosed()),
   });
 
   const seq = channel.nextSeq();

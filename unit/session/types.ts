@@ -22,6 +22,8 @@ export interface PairedUnit {
   key: Uint8Array;
   unitSerial: string;
   functions: UnitFunctions;
+  /** The list found at pairing. */
+  tokens: UnitToken[];
 }
 
 export interface StatusReport {
