@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addToken, cancelLearning, removeToken } from '@/store/thunks/tokens';
 import { lose, miss } from '../support/standIns';
 import { A, asListed, B, tokenRig } from './tokenRig';

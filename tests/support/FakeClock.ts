@@ -21,7 +21,13 @@ export class FakeClock {
   /** Runs each timer that falls due, and the promises that it starts, in order. */
   async advance(ms = 0) {
     const end = this.elapsed + ms;
-    for (;;) {
+    await this.runTimers(Infinity, end);
+    this.elapsed = end;
+  }
+
+  /** Runs at most `count` of the timers due by `end`, which leaves work half done. */
+  async runTimers(count, end = this.elapsed) {
+    while (count-- > 0) {
       await settle();
       let next;
       for (const timer of this.timers) if (!next || timer.due < next.due) next = timer;
@@ -30,7 +36,6 @@ export class FakeClock {
       this.elapsed = Math.max(this.elapsed, next.due);
       next.task();
     }
-    this.elapsed = end;
   }
 
   /** The date changes and no timer notices, as when the phone sleeps or its clock is set. */

@@ -15,7 +15,7 @@ export class FakePhone {
   /** Every write and removal, in order. */
   writes = [];
   /** Runs before each of them. It may throw, wait, kill the app, or `apply` the write itself. */
-  beforeWrite = (_key, _apply) => {};
+  beforeWrite = (_key, _apply, _value) => {};
   /** Runs before each read of a row or a secret. It may throw or wait. */
   beforeRead = (_key) => {};
   alerts = [];
@@ -28,6 +28,7 @@ export class FakePhone {
   store;
   kill = () => {};
   private ids = 0;
+  private overdue = null;
 
   constructor(private options = {}) {
     Object.assign(this, standIns(options));
@@ -55,7 +56,8 @@ export class FakePhone {
       now: this.clock.now,
       after: (ms, task) => {
         if (!alive) return () => {};
-        const stop = this.clock.after(ms, () => (timers.delete(stop), task()));
+        const fire = () => timers.delete(stop) && task();
+        const stop = this.clock.after(ms, () => (this.overdue ? this.overdue.push(fire) : fire()));
         timers.add(stop);
         return () => (timers.delete(stop), stop());
       },
@@ -76,7 +78,7 @@ export class FakePhone {
         if (value === undefined) map.delete(key);
         else map.set(key, value);
       };
-      if (alive) await this.beforeWrite(key, apply);
+      if (alive) await this.beforeWrite(key, apply, value);
       return alive ? apply() : never();
     };
     const read = (map) => async (key) => {
@@ -117,6 +119,21 @@ export class FakePhone {
     });
     await this.clock.advance();
     return this;
+  }
+
+  /** The next start, with storage that works again. */
+  launchInHealth() {
+    this.beforeWrite = () => {};
+    return this.launch();
+  }
+
+  /** Holds the app's timers. The returned function fires the overdue ones together. */
+  suspend() {
+    const overdue = (this.overdue = []);
+    return () => {
+      this.overdue = null;
+      overdue.forEach((fire) => fire());
+    };
   }
 
   /** Makes writes to keys with this prefix wait until the returned function is called. */

@@ -1,0 +1,126 @@
+import { isDeepStrictEqual } from 'node:util';
+import { asListed } from '../../store/tokenRig';
+
+const COMMANDS = ['valet', 'learnStart', 'tokenRemove'];
+
+const sameFields = (part, whole) => Object.keys(part).every((name) => part[name] === whole[name]);
+
+/**
+ * Stands at one unit and notes what it reports, hears and does. It holds the phone's view of that
+ * vehicle against this record, and never against the phone's own decoding.
+ */
+export class Witness {
+  /** Serials that did not come through learn mode. */
+  readonly outsideSerials = new Set();
+  private link;
+  private seen = {};
+  private readonly everShown = new Set();
+
+  constructor(
+    readonly unit,
+    readonly id,
+    private readonly world,
+  ) {
+    const { counts, blame } = world;
+    this.startLink();
+
+    const accept = unit.accept.bind(unit);
+    unit.accept = (port) => {
+      counts.add('connections');
+      const peer = accept(port);
+      this.startLink();
+      return peer;
+    };
+
+    unit.intercept = (message, send) => {
+      const { readings, firmware, tokens } = unit.memory;
+      if (message.kind === 'status') this.link.statuses.push({ ...readings, firmware });
+      if (message.kind === 'tokenList') this.link.lists.push(asListed(tokens));
+      send(message);
+    };
+
+    unit.overhear = (message, handle) => {
+      const { link } = this;
+      if (message.kind === 'pinProof') link.proved = true;
+      if (!COMMANDS.includes(message.kind)) return handle(message);
+      const asked = link.asked.findIndex((command) => sameFields(command, message));
+      if (asked === -1) blame(`${message.kind} came twice, unasked or on a wrong PIN`);
+      link.asked.splice(asked, 1);
+      link.mayRun = link.proved;
+      handle(message);
+      link.mayRun = link.proved = false;
+    };
+
+    const carryOut = unit.carryOut.bind(unit);
+    unit.carryOut = (command) => {
+      if (!this.link.mayRun) blame(`${command.kind} ran twice, or without a PIN auth of its own`);
+      this.link.mayRun = false;
+      counts.add('commands carried out');
+      carryOut(command);
+    };
+  }
+
+  /** The owner asks for this command, with the right PIN, on the present link. */
+  allow(command) {
+    const { asked } = this.link;
+    asked.push(command);
+    return () => asked.includes(command) && asked.splice(asked.indexOf(command), 1);
+  }
+
+  /** Nothing reported so far may be shown as live any more. */
+  expireReports() {
+    this.link.statuses = [];
+  }
+
+  /** Runs on every change of the store. */
+  watch({ snapshots, tokenBooks, live }) {
+    const { blame, phone, counts } = this.world;
+    const [snapshot, book] = [snapshots[this.id], tokenBooks[this.id]];
+    const isLive = live.vehicleId === this.id && live.phase === 'connected';
+
+    if (snapshot !== this.seen.snapshot) {
+      const matches = (sent) => sameFields(sent, snapshot) && snapshot.vehicleId === this.id;
+      if (!this.take(this.link.statuses, matches)) blame('A state was shown that was not reported');
+      this.link.shownAt = phone.clock.elapsed;
+      counts.add('statuses checked');
+    }
+    const list = asListed(book.tokens);
+    if (!isDeepStrictEqual(list, this.seen.list)) {
+      const matches = (sent) => isDeepStrictEqual(sent, list);
+      if (!this.take(this.link.lists, matches)) blame('Tokens were shown that were not reported');
+    }
+    if (book.tokens.some((token) => !token.review && this.outsideSerials.has(token.tokenSerial))) {
+      blame('A token from outside is not flagged');
+    }
+    if (isLive && !this.seen.isLive && this.link.shownAt === null)
+      blame('Connected with no status');
+    this.remember(snapshot, list, isLive);
+  }
+
+  /** What the app shows at its start must be something that it showed before. */
+  watchStart({ snapshots, tokenBooks }) {
+    const [snapshot, list] = [snapshots[this.id], asListed(tokenBooks[this.id].tokens)];
+    const known = [snapshot, list].every((value) => this.everShown.has(JSON.stringify(value)));
+    if (this.everShown.size > 0 && !known) this.world.blame('Storage held a state never reported');
+    this.remember(snapshot, list, false);
+  }
+
+  /** How long ago the phone last took a status from the present link. */
+  get silenceMs() {
+    return this.world.phone.clock.elapsed - (this.link.shownAt ?? -Infinity);
+  }
+
+  private startLink() {
+    this.link = { statuses: [], lists: [], asked: [], shownAt: null };
+  }
+
+  /** Each report counts once, and none after a later one. */
+  private take(reports, matches) {
+    return reports.splice(0, reports.findIndex(matches) + 1).length > 0;
+  }
+
+  private remember(snapshot, list, isLive) {
+    this.seen = { snapshot, list, isLive };
+    [snapshot, list].forEach((value) => this.everShown.add(JSON.stringify(value)));
+  }
+}

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { NO_LOCKOUT } from '@/domain/lockout';
+import { pairVehicle } from '@/store/thunks/pairing';
+import { deviceIdOf } from '@/unit/standIn/StandInLink';
+import { pairedPhone } from '../../support/FakePhone';
+import { fault, tokenSerial } from '../../support/standIns';
+import { checkFlat, checkRejections, Dice, heldKilobytes } from '../tools';
+import { authentic, FORGERIES } from './inputs';
+
+const INPUTS = 1_000_000;
+const WARM_UP_INPUTS = 15_000;
+const INPUTS_PER_LINK = 60;
+const FORGERY_NAMES = Object.keys(FORGERIES);
+
+async function connect({ phone, id, unit }, { silent }) {
+  phone.session.release();
+  unit.set({ silent });
+  (await phone.open(id))();
+  return unit.peer;
+}
+
+const toPhone = (peer) => ({ peer, feed: (packet) => peer.port.notify(packet) });
+const toUnit = (peer) => ({ peer, feed: (packet) => peer.write(packet) });
+
+/** Each opens a link to the real end, in one of the states in which it parses frames. */
+const ENDS = {
+  'phone, awaiting a welcome': async (rig) => toPhone(await connect(rig, { silent: true })),
+  async 'phone, sealed'(rig) {
+    const peer = await connect(rig, { silent: false });
+    return { ...toPhone(peer), sender: { codec: peer.codec, keyName: 'toPhone' } };
+  },
+  async 'phone, pairing'({ phone, unit, clock }) {
+    unit.set({ silent: true });
+    const form = { deviceId: deviceIdOf(unit), pin: '1234', name: 'Van', plate: '' };
+    void fault(phone.store.dispatch(pairVehicle(form))).then((ended) =>
+      assert.equal(typeof ended, 'string', `Pairing ended in ${ended}`),
+    );
+    await clock.advance();
+    return toPhone(unit.peer);
+  },
+  async 'unit, unsealed'({ phone, unit }) {
+    phone.session.release();
+    return toUnit(unit.accept({ mtu: 23, notify() {}, hangUp() {} }));
+  },
+  async 'unit, sealed'(rig) {
+    const peer = await connect(rig, { silent: false });
+    const { codec } = rig.phone.session.connection.channel;
+    return { ...toUnit(peer), sender: { codec, keyName: 'toUnit' } };
+  },
+};
+
+/** The phone hangs up on five bad frames, so its links are many and short. Pairing is slow. */
+const END_NAMES = Object.entries({
+  'phone, awaiting a welcome': 400,
+  'phone, sealed': 60,
+  'phone, pairing': 1,
+  'unit, unsealed': 45,
+  'unit, sealed': 55,
+}).flatMap(([name, weight]) => Array(weight).fill(name));
+
+async function soakLink(rig, dice, counts) {
+  const { phone, id, unit, clock } = rig;
+  const name = dice.pick(END_NAMES);
+  const { peer, feed, sender } = await ENDS[name](rig);
+  const forgedOnly = !sender || dice.chance(0.4);
+
+  for (let fed = 0; fed < INPUTS_PER_LINK && peer && unit.peer === peer; fed++) {
+    // A true status resets the phone's count of bad frames.
+    if (name === 'phone, sealed' && fed % 3 === 2) {
+      unit.report();
+      await clock.advance();
+    }
+    const forgery = forgedOnly || dice.chance(0.2) ? dice.pick(FORGERY_NAMES) : null;
+    const before = phone.state;
+    (FORGERIES[forgery] ?? authentic)(dice, sender).forEach(feed);
+    await clock.advance();
+    const unmoved = ['snapshots', 'tokenBooks'].every((t) => phone.state[t][id] === before[t][id]);
+    assert(!forgery || unmoved, `The phone believed one of the ${forgery}`);
+    counts.add('inputs');
+    counts.add(`inputs to the ${name}`);
+    counts.add(forgery ?? 'authentic sealed frames with random content');
+  }
+  assert.deepEqual(unit.memory.executed, [], 'A command ran with no PIN');
+  assert.equal(unit.memory.phoneKeys.length, 1, 'The unit gave out a key');
+  // Unlocked now and then, so that random shares reach the curve.
+  if (dice.chance(0.005)) unit.memory.lockouts = { known: NO_LOCKOUT, stranger: NO_LOCKOUT };
+  await checkRejections();
+}
+
+/** No length is announced on the wire, so a frame that never ends is the way to ask for memory. */
+async function soakEndlessFrames(rig, counts) {
+  for (const name of ['phone, sealed', 'unit, unsealed']) {
+    const { feed } = await ENDS[name](rig);
+    const before = await heldKilobytes(rig.phone);
+    for (let packet = 0; packet < 4096; packet++) feed(new Uint8Array(1024));
+    await checkFlat(rig.phone, before);
+    counts.add('endless frames of 4 MB');
+  }
+}
+
+export async function soakParsers({ seed, size, counts }) {
+  const dice = new Dice(`${seed} parsers`);
+  const rig = await pairedPhone({ seed, tokens: [tokenSerial(1)] });
+  const { phone, id } = rig;
+
+  while (counts.of('inputs') < WARM_UP_INPUTS) await soakLink(rig, dice, counts);
+  const warm = await heldKilobytes(phone);
+  while (counts.of('inputs') < INPUTS * size) await soakLink(rig, dice, counts);
+  counts.add('kB of growth after the warm-up', await checkFlat(phone, warm));
+  await soakEndlessFrames(rig, counts);
+
+  await phone.launch();
+  assert.equal(phone.state.device.damagedCount, 0, 'The phone stored what it cannot read back');
+  await connect(rig, { silent: false });
+  assert.equal(phone.state.live.vehicleId, id);
+  assert.equal(phone.state.live.phase, 'connected', 'The two ends no longer connect');
+}

@@ -1,0 +1,73 @@
+import { HOUR_MS } from '@/constants/timings';
+import { settingsChanged } from '@/store/slices/settings';
+import { tokenChanged, vanishedDismissed } from '@/store/slices/tokenBooks';
+import { vehicleChanged } from '@/store/slices/vehicles';
+import { watchVehicle } from '@/store/thunks/connection';
+import { pairVehicle } from '@/store/thunks/pairing';
+import * as parking from '@/store/thunks/parking';
+import { forgetPin } from '@/store/thunks/runCommand';
+import { addToken, removeToken } from '@/store/thunks/tokens';
+import { setValet } from '@/store/thunks/valet';
+import { deleteVehicle, savePin } from '@/store/thunks/vehicles';
+import { deviceIdOf } from '@/unit/standIn/StandInLink';
+import { CAR, FOREIGN, OWN, VAN } from './fixture';
+
+const does = (action) => ({ act: (phone) => phone.store.dispatch(action) });
+const form = (unit, pin) => ({ deviceId: deviceIdOf(unit), pin, name: 'New', plate: '' });
+const changeToken = (tokenSerial, change) => tokenChanged({ vehicleId: VAN, tokenSerial, change });
+
+/**
+ * Everything that writes. Each starts from the fixture, connected to the van, after `prepare`.
+ * What the unit caused `catchesUp`: once connected again, the app has the new state in any case.
+ */
+export const OPERATIONS = {
+  'change a setting': does(settingsChanged({ tempUnit: 'C' })),
+  'rename a vehicle': does(vehicleChanged({ id: VAN, name: 'Renamed', plate: 'NEW 1' })),
+  'rename a token': does(changeToken(OWN, { label: 'Renamed' })),
+  'keep a flagged token': does(changeToken(FOREIGN, { review: null })),
+  'dismiss a vanished token': does(vanishedDismissed(VAN)),
+  'start parking': does(parking.startParking(CAR)),
+  'stop parking': does(parking.stopParking(VAN)),
+  'reset parking': does(parking.discardRunningSession(VAN)),
+  'delete one session': does(parking.deleteSession(VAN, '1')),
+  'delete past sessions': does(parking.deletePastSessions(VAN)),
+  'forget the PIN': does(forgetPin(VAN)),
+  'delete the connected vehicle': does(deleteVehicle(VAN)),
+  'delete another vehicle': does(deleteVehicle(CAR)),
+  'enter a wrong PIN': does(setValet(VAN, true, '0000')),
+  'switch valet on': { ...does(setValet(VAN, true, null)), catchesUp: true },
+  'remove a token': does(removeToken(VAN, { slot: 1, tokenSerial: OWN, batteryOk: true }, '1234')),
+  'save the PIN': { prepare: (phone) => phone.run(forgetPin(VAN)), ...does(savePin(VAN, '1234')) },
+  'add a token': {
+    act(phone) {
+      phone.session.events.add(
+        ({ type }) => type === 'learning' && phone.unit.tokens.present('C0000001'),
+      );
+      return phone.store.dispatch(addToken(VAN, null));
+    },
+  },
+  'find a token from outside': {
+    act: ({ unit }) => unit.tokens.enrol('F0000009'),
+    catchesUp: true,
+  },
+  'drive off': { act: ({ unit }) => unit.set({ ignitionOn: true }), catchesUp: true },
+  'find a missed drive': {
+    async prepare({ unit, clock, session }) {
+      session.release();
+      for (const ignitionOn of [true, false]) {
+        clock.jump(HOUR_MS);
+        unit.set({ ignitionOn });
+      }
+    },
+    ...does(watchVehicle(VAN)),
+    catchesUp: true,
+  },
+  'pair a new vehicle': {
+    prepare: (phone) => phone.run(deleteVehicle(CAR)),
+    act: (phone) => phone.store.dispatch(pairVehicle(form(phone.otherUnit, '1234'))),
+  },
+  'pair again with a new PIN': {
+    prepare: ({ unit }) => unit.set({ pin: '5678' }),
+    act: (phone) => phone.store.dispatch(pairVehicle(form(phone.unit, '5678'))),
+  },
+};
