@@ -1,6 +1,6 @@
 import { checkRejections } from '../tools';
 import { checkAlways, checkRecovery, checkRest } from './rules';
-import { STEPS } from './steps';
+import { STEPS, STEPS_WHILE_LEARNING } from './steps';
 import { World } from './World';
 
 const CONNECTIONS = 10_000;
@@ -26,7 +26,8 @@ async function runEpisode(seed, counts, log) {
   world.open(world.current);
   for (let round = 0; round < ROUNDS_PER_EPISODE; round++) {
     for (let steps = 1 + dice.below(14); steps > 0; steps--) {
-      const name = dice.pick(STEP_NAMES);
+      const learning = world.current.unit.tokens.learning && dice.chance(0.6);
+      const name = dice.pick(learning ? STEPS_WHILE_LEARNING : STEP_NAMES);
       log(`${phone.clock.elapsed} ms, ${phone.state.live.phase}: ${name}`);
       counts.add(name);
       await STEPS[name][1](world);

@@ -35,6 +35,16 @@ function changeVehicle({ dice, witnesses }) {
   });
 }
 
+function changeTokens(world) {
+  const { dice, current, witnesses } = world;
+  const { unit, outsideSerials } = dice.pick([current, ...witnesses]);
+  const token = dice.pick(unit.memory.tokens);
+  if (token && dice.chance(0.4)) return unit.tokens.remove(token.tokenSerial);
+  const serial = world.newSerial();
+  outsideSerials.add(serial);
+  unit.tokens.enrol(serial);
+}
+
 async function suspend(world) {
   const { dice, phone, air } = world;
   world.setVisible(false);
@@ -80,15 +90,14 @@ export const STEPS = {
   ],
   restarts: [1, (world) => world.restart().then(() => world.open(world.current))],
   'changes at a vehicle': [8, changeVehicle],
-  'tokens changed outside': [
-    3,
+  'tokens changed outside': [2, changeTokens],
+  'changes whose report is lost': [
+    2,
     (world) => {
-      const { unit, outsideSerials } = world.dice.pick(world.witnesses);
-      const token = world.dice.pick(unit.memory.tokens);
-      if (token && world.dice.chance(0.5)) return unit.tokens.remove(token.tokenSerial);
-      const serial = world.newSerial();
-      outsideSerials.add(serial);
-      unit.tokens.enrol(serial);
+      const { weather } = world.air;
+      world.air.weather = { faults: ['lost'], rate: 1 };
+      world.dice.pick([changeTokens, changeVehicle])(world);
+      world.air.weather = weather;
     },
   ],
   'tokens presented': [4, (world) => world.current.unit.tokens.present(world.newSerial())],
@@ -124,3 +133,12 @@ export const STEPS = {
     },
   ],
 };
+
+/** Learn mode is short, and these are what it has to survive. */
+export const STEPS_WHILE_LEARNING = [
+  'tokens presented',
+  'tokens presented',
+  'tokens changed outside',
+  'changes whose report is lost',
+  'learns cancelled',
+];

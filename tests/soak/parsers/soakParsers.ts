@@ -10,6 +10,8 @@ import { authentic, FORGERIES } from './inputs';
 const INPUTS = 1_000_000;
 const WARM_UP_INPUTS = 15_000;
 const INPUTS_PER_LINK = 60;
+/** In characters of JSON: a full voltage trace and a full token book. */
+const MOST_STATE = 20_000;
 const FORGERY_NAMES = Object.keys(FORGERIES);
 
 async function connect({ phone, id, unit }, { silent }) {
@@ -82,6 +84,7 @@ async function soakLink(rig, dice, counts) {
   }
   assert.deepEqual(unit.memory.executed, [], 'A command ran with no PIN');
   assert.equal(unit.memory.phoneKeys.length, 1, 'The unit gave out a key');
+  assert(JSON.stringify(phone.state).length < MOST_STATE, 'The store keeps growing');
   // Unlocked now and then, so that random shares reach the curve.
   if (dice.chance(0.005)) unit.memory.lockouts = { known: NO_LOCKOUT, stranger: NO_LOCKOUT };
   await checkRejections();
