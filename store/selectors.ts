@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { Fault } from '@/domain/faults';
 import type { ParkingSession } from '@/domain/parking';
 import { EMPTY_BOOK, type TokenBook } from '@/domain/tokens';
 import type { Vehicle } from '@/domain/vehicle';
@@ -39,4 +40,8 @@ export function selectSessions(state: AppState, vehicleId: string): ParkingSessi
 
 export function selectVehicleByDevice(state: AppState, deviceId: string): Vehicle | undefined {
   return selectVehicleList(state).find((vehicle) => vehicle.deviceId === deviceId);
+}
+
+export function selectDisconnectCause({ live }: AppState, vehicleId: string): Fault | null {
+  return live.vehicleId === vehicleId ? live.cause : null;
 }

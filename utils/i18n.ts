@@ -1,19 +1,22 @@
-import 'intl-pluralrules';
+import './pluralRules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import type { demoTranslations } from '@/constants/translations/demo';
 import { en } from '@/constants/translations/en';
+import { es } from '@/constants/translations/es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en; demo: typeof demoTranslations.en };
   }
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, es: { translation: es } },
   lng: 'en',
   initAsync: false,
+  // Nothing is rendered as markup, so escaping would only spoil a name such as "Tom & Jo's".
   interpolation: { escapeValue: false },
 });

@@ -1,3 +1,4 @@
+import type { Permission } from '@/utils/services';
 import { deviceChanged } from '../slices/device';
 import { settingsChanged } from '../slices/settings';
 import type { Thunk } from '../types';
@@ -18,4 +19,12 @@ export function requestPermissions(): Thunk<Promise<void>> {
     dispatch(settingsChanged({ onboarded: true }));
     await dispatch(checkPermissions());
   };
+}
+
+export function neededPermissions(): Thunk<readonly Permission[]> {
+  return (_, __, { permissions }) => permissions.needed;
+}
+
+export function openPhoneSettings(): Thunk {
+  return (_, __, { permissions }) => permissions.openSettings();
 }

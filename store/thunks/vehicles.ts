@@ -1,3 +1,4 @@
+import type { Vehicle } from '@/domain/vehicle';
 import { deviceChanged } from '../slices/device';
 import { vehicleChanged } from '../slices/vehicles';
 import type { Thunk } from '../types';
@@ -22,5 +23,16 @@ export function deleteVehicle(vehicleId: string): Thunk<Promise<void>> {
     session.forget(vehicleId);
     const bondRemoved = await link.removeBond(vehicle.deviceId).catch(() => false);
     if (!bondRemoved) dispatch(deviceChanged({ bondLeftFor: vehicle.name }));
+  };
+}
+
+/** Resolves false when storage would not take the change, which a banner then explains. */
+export function saveVehicleDetails(
+  details: Pick<Vehicle, 'id' | 'name' | 'plate' | 'lowVoltageThreshold'>,
+): Thunk<Promise<boolean>> {
+  return async (dispatch, getState, { persistence }) => {
+    dispatch(vehicleChanged(details));
+    await persistence.save();
+    return getState().device.saveProblem === null;
   };
 }

@@ -1,0 +1,45 @@
+import '../global.css';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { RecoveryBoundary } from '@/components/onboarding/RecoveryBoundary';
+import { createStore } from '@/store/createStore';
+import { loadFonts } from '@/utils/fonts';
+import { i18n } from '@/utils/i18n';
+import { Gate } from './Gate';
+import { Frame, services } from './phoneEdition';
+
+void preventAutoHideAsync();
+const fontsLoading = loadFonts();
+
+// Made outside React, since iOS can start the app in the background to carry on a connection.
+const store = createStore(services);
+store.subscribe(() => {
+  const { language } = store.getState().settings;
+  if (language === i18n.language) return;
+  void i18n.changeLanguage(language);
+  if (Platform.OS === 'web') document.documentElement.lang = language;
+});
+
+export default function App(): ReactElement | null {
+  // A browser redraws text when its font arrives. A phone does not.
+  const [fontsReady, setFontsReady] = useState(Platform.OS === 'web');
+  useEffect(() => void fontsLoading.then(() => setFontsReady(true)), []);
+  if (!fontsReady) return null;
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        <Frame>
+          <RecoveryBoundary>
+            <Gate onFirstScreen={hide} />
+          </RecoveryBoundary>
+        </Frame>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { COLORS } from '@/constants/theme';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { deviceChanged } from '@/store/slices/device';
+import { deferred } from './deferred';
+import type { Routes } from './routes';
+import { VehiclesScreen } from './screens/VehiclesScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.page } };
+const LATER_SCREENS = (
+  ['Pair', 'Dashboard', 'Battery', 'Tokens', 'Parking', 'VehicleSettings', 'AppSettings'] as const
+).map((name) => <Stack.Screen key={name} name={name} component={deferred(name)} />);
+const ToastHost = deferred('ToastHost');
+
+export function Navigation(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  const vehicleId = useAppSelector((state) => state.device.requestedVehicleId);
+
+  useEffect(() => {
+    if (!ready || !vehicleId) return;
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Vehicles' }, { name: 'Dashboard', params: { vehicleId } }],
+    });
+    dispatch(deviceChanged({ requestedVehicleId: null }));
+  }, [ready, vehicleId, navigation, dispatch]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+        {LATER_SCREENS}
+      </Stack.Navigator>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

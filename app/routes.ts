@@ -1,0 +1,16 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Vehicle } from '@/domain/vehicle';
+
+export type VehicleRoute = 'Dashboard' | 'Battery' | 'Tokens' | 'Parking' | 'VehicleSettings';
+
+export type Routes = Record<'Vehicles' | 'Pair' | 'AppSettings', undefined> &
+  Record<VehicleRoute, { vehicleId: string }>;
+
+export type ScreenProps<Name extends keyof Routes = keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export type VehicleScreenProps = Pick<ScreenProps<VehicleRoute>, 'navigation'> & {
+  vehicle: Vehicle;
+};

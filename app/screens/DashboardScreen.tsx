@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BatteryCard } from '@/components/battery/BatteryCard';
+import { ConnectionTrouble } from '@/components/dashboard/ConnectionTrouble';
+import { FlapsCard } from '@/components/dashboard/FlapsCard';
+import { ParkingTile } from '@/components/dashboard/ParkingTile';
+import { StatusCard } from '@/components/dashboard/StatusCard';
+import { TokensTile } from '@/components/dashboard/TokensTile';
+import { ValetTile } from '@/components/dashboard/ValetTile';
+import { VehicleBanners } from '@/components/dashboard/VehicleBanners';
+import { Page } from '@/components/shared/Page';
+import { RoundButton } from '@/components/shared/RoundButton';
+import { Scroller } from '@/components/shared/Scroller';
+import { TitleBar } from '@/components/shared/TitleBar';
+import { useWatchVehicle } from '@/hooks/useWatchVehicle';
+import type { VehicleRoute, VehicleScreenProps } from '../routes';
+
+export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const vehicleId = vehicle.id;
+  useWatchVehicle(vehicleId);
+  const opener = (route: VehicleRoute) => (): void => navigation.navigate(route, { vehicleId });
+  const gear = (
+    <RoundButton
+      icon="settings"
+      name={t('vehicleSettings.title')}
+      onPress={opener('VehicleSettings')}
+    />
+  );
+
+  return (
+    <Page header={<TitleBar title={vehicle.name} right={gear} />}>
+      <Scroller>
+        <VehicleBanners vehicleId={vehicleId} onCheckTokens={opener('Tokens')} />
+        <StatusCard vehicle={vehicle} />
+        <ConnectionTrouble vehicle={vehicle} />
+        <FlapsCard vehicleId={vehicleId} />
+        <BatteryCard vehicle={vehicle} onPress={opener('Battery')} />
+        <View className="flex-row flex-wrap gap-2">
+          <TokensTile vehicleId={vehicleId} onPress={opener('Tokens')} />
+          <ValetTile vehicle={vehicle} />
+          <ParkingTile vehicleId={vehicleId} onPress={opener('Parking')} />
+        </View>
+      </Scroller>
+    </Page>
+  );
+}

@@ -1,0 +1,111 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SessionRow } from '@/components/parking/SessionRow';
+import { TimerRing } from '@/components/parking/TimerRing';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { AppText } from '@/components/shared/AppText';
+import { DeleteDialog, type Deletion } from '@/components/shared/DeleteDialog';
+import { Page } from '@/components/shared/Page';
+import { RowList } from '@/components/shared/RowList';
+import { SectionLabel } from '@/components/shared/SectionLabel';
+import { TitleBar } from '@/components/shared/TitleBar';
+import { openSession } from '@/domain/parking';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { selectSessions } from '@/store/selectors';
+import {
+  deletePastSessions,
+  deleteSession,
+  discardRunningSession,
+  startParking,
+  stopParking,
+} from '@/store/thunks/parking';
+import type { VehicleScreenProps } from '../routes';
+
+/** The list lays out every row that it is given, so it gets more only as it is scrolled. */
+const PAGE_SIZE = 50;
+
+export function ParkingScreen({ vehicle: { id } }: VehicleScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const sessions = useAppSelector((state) => selectSessions(state, id));
+  const running = openSession(sessions);
+  const [shown, setShown] = useState(PAGE_SIZE);
+  const [deletion, setDeletion] = useState<Deletion | null>(null);
+  const past = useMemo(
+    () =>
+      sessions
+        .slice(-shown)
+        .filter(({ endedAt }) => endedAt)
+        .reverse(),
+    [sessions, shown],
+  );
+
+  const reset = (): void =>
+    setDeletion({
+      title: t('parking.resetTitle'),
+      text: t('parking.resetText'),
+      verb: t('common.discard'),
+      onDelete: () => dispatch(discardRunningSession(id)),
+    });
+  const deleteAll = (): void =>
+    setDeletion({
+      title: t('parking.deleteAllTitle'),
+      onDelete: () => dispatch(deletePastSessions(id)),
+    });
+  const deleteOne = (sessionId: string): void =>
+    setDeletion({
+      title: t('parking.deleteOneTitle'),
+      onDelete: () => dispatch(deleteSession(id, sessionId)),
+    });
+
+  const header = (
+    <>
+      <TimerRing session={running} />
+      <ActionButton
+        icon="play"
+        text={t('parking.start')}
+        disabled={!!running}
+        onPress={() => dispatch(startParking(id))}
+      />
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow">
+          <ActionButton
+            look="gold"
+            icon="stop"
+            text={t('parking.stop')}
+            disabled={!running}
+            onPress={() => dispatch(stopParking(id))}
+          />
+        </View>
+        <View className="grow">
+          <ActionButton
+            look="quiet"
+            icon="refresh"
+            text={t('parking.reset')}
+            disabled={!running}
+            onPress={reset}
+          />
+        </View>
+      </View>
+      <SectionLabel text={t('parking.past')}>
+        {past.length > 0 && (
+          <ActionButton compact look="danger" text={t('parking.deleteAll')} onPress={deleteAll} />
+        )}
+      </SectionLabel>
+      {past.length === 0 && <AppText color="muted">{t('parking.none')}</AppText>}
+    </>
+  );
+  return (
+    <Page header={<TitleBar title={t('parking.title')} />}>
+      <RowList
+        header={header}
+        items={past}
+        keyOf={(session) => session.id}
+        rowOf={(session) => <SessionRow session={session} onDelete={() => deleteOne(session.id)} />}
+        onEndReached={() => shown < sessions.length && setShown(shown * 2)}
+      />
+      {deletion && <DeleteDialog {...deletion} onClose={() => setDeletion(null)} />}
+    </Page>
+  );
+}

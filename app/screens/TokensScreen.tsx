@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { Page } from '@/components/shared/Page';
+import { Scroller } from '@/components/shared/Scroller';
+import { Searching } from '@/components/shared/Searching';
+import { TitleBar } from '@/components/shared/TitleBar';
+import { TokenDialog } from '@/components/tokens/TokenDialog';
+import { TokenList } from '@/components/tokens/TokenList';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useTokenFlow } from '@/hooks/useTokenFlow';
+import { useWatchVehicle } from '@/hooks/useWatchVehicle';
+import { selectIsLive } from '@/store/selectors';
+import type { VehicleScreenProps } from '../routes';
+
+export function TokensScreen({ vehicle }: VehicleScreenProps): ReactElement {
+  const { t } = useTranslation();
+  useWatchVehicle(vehicle.id);
+  const live = useAppSelector((state) => selectIsLive(state, vehicle.id));
+  const flow = useTokenFlow(vehicle);
+  const { learnEndsAt } = flow;
+
+  const button = learnEndsAt ? (
+    <ActionButton key="cancel" look="quiet" text={t('common.cancel')} onPress={flow.cancel} />
+  ) : (
+    <ActionButton
+      key="add"
+      icon="add"
+      text={t('tokens.add')}
+      busy={flow.adding}
+      disabled={!live}
+      onPress={flow.beginAdding}
+    />
+  );
+  return (
+    <Page header={<TitleBar title={t('tokens.title')} />} footer={button}>
+      <GestureHandlerRootView>
+        {/* Hidden, not unmounted, so that the new token's row is all that is left to draw. */}
+        <View className={learnEndsAt ? 'hidden' : 'flex-1'}>
+          <TokenList vehicle={vehicle} onStep={flow.setStep} />
+        </View>
+        {learnEndsAt && (
+          <Scroller className="column justify-center">
+            <Searching
+              icon="key"
+              title={t('tokens.bringNear')}
+              text={t('tokens.bringNearText')}
+              endsAt={learnEndsAt}
+            />
+          </Scroller>
+        )}
+      </GestureHandlerRootView>
+      <TokenDialog vehicle={vehicle} flow={flow} />
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import { memo, type ReactElement } from 'react';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { COLORS } from '@/constants/theme';
+import type { Flap } from '@/domain/status';
+import { CAR_BOX, FLAP_SHAPES } from './carShapes';
+
+const SWING_MS = 250;
+
+interface Props {
+  flap: Flap;
+  open: boolean;
+  live: boolean;
+}
+
+export const CarFlap = memo(function CarFlap({ flap, open, live }: Props): ReactElement {
+  const { path, hinge, turn, stretch } = FLAP_SHAPES[flap];
+  // Turning about the hinge, as a move there from the box's centre and back.
+  const [x, y] = [hinge[0] - CAR_BOX.width / 2, hinge[1] - CAR_BOX.height / 2];
+  const [openFill, shutFill] = live
+    ? (['red', 'navyLine'] as const)
+    : (['navyLine', 'silver'] as const);
+  return (
+    <Animated.View
+      style={{
+        position: 'absolute',
+        ...CAR_BOX,
+        transitionProperty: 'transform',
+        transitionDuration: useReducedMotion() ? 0 : SWING_MS,
+        transform: [
+          { translateX: x },
+          { translateY: y },
+          { rotate: `${open ? turn : 0}deg` },
+          { scaleY: open ? stretch : 1 },
+          { translateX: -x },
+          { translateY: -y },
+        ],
+      }}
+    >
+      <Svg {...CAR_BOX}>
+        <Path
+          testID={`flap-${flap}`}
+          d={path}
+          fill={COLORS[open ? openFill : shutFill]}
+          stroke={COLORS[open ? 'white' : 'muted']}
+          strokeWidth={0.8}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </Animated.View>
+  );
+});

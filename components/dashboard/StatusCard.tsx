@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { COLORS, SHADOWS, type ColorName } from '@/constants/theme';
+import { isAlert } from '@/domain/status';
+import type { Vehicle } from '@/domain/vehicle';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import { Announced } from '../shared/Announced';
+import { AppText } from '../shared/AppText';
+import { Glyph } from '../shared/Glyph';
+import { HeroText } from '../shared/HeroText';
+import { useMotion } from '../shared/motion';
+import { Skeleton } from '../shared/Skeleton';
+import { STATE_LOOKS } from '../shared/stateLooks';
+import { AsOf } from './AsOf';
+import { ConnectionBadge } from './ConnectionBadge';
+import { StatusFooter } from './StatusFooter';
+
+/** The page's gutters, the card's padding and the icon. */
+const HERO_MARGIN = 140;
+
+export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { t } = useTranslation();
+  const pulse = useMotion('pulse');
+  const status = useSnapshot(vehicle.id, ({ unitState }) => ({ unitState }));
+  const state = status?.unitState ?? 'unknown';
+  const live = status?.live ?? false;
+  const alerting = live && isAlert(state);
+  const look = STATE_LOOKS[state];
+  const word: ColorName = live ? look.word : 'silver';
+  const quiet: ColorName = live && !alerting ? 'mutedOnNavy' : 'line';
+  const meaning =
+    isAlert(state) || state === 'unknown'
+      ? t(`meanings.${state}`)
+      : t(`meanings.${state}.${vehicle.functions}`);
+
+  return (
+    <View
+      testID="status-card"
+      className="gap-3 rounded-hero px-6 py-5"
+      style={{ backgroundColor: COLORS[live ? look.card : 'stale'], boxShadow: SHADOWS.raised }}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        {status && !live ? (
+          <AsOf vehicleId={vehicle.id} color="white" />
+        ) : (
+          <AppText variant="label" color={quiet}>
+            {t('dashboard.unitStatus')}
+          </AppText>
+        )}
+        <ConnectionBadge vehicleId={vehicle.id} />
+      </View>
+      {status ? (
+        <Announced urgent={alerting} text={`${t(`states.${state}`)}. ${meaning}`}>
+          <View className="flex-row items-center gap-2">
+            <Animated.View style={alerting && pulse}>
+              <Glyph name={look.icon} size={34} color={word} />
+            </Animated.View>
+            <HeroText testID="unit-state" color={word} margin={HERO_MARGIN}>
+              {t(`states.${state}`)}
+            </HeroText>
+          </View>
+          <AppText color={alerting ? 'white' : 'line'}>{meaning}</AppText>
+        </Announced>
+      ) : (
+        <View className="gap-2">
+          <Skeleton onNavy height={50} width="70%" />
+          <AppText color="line">{t('connection.waiting')}</AppText>
+        </View>
+      )}
+      <StatusFooter vehicleId={vehicle.id} quiet={quiet} />
+    </View>
+  );
+}

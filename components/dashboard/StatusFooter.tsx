@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ColorName } from '@/constants/theme';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import { formatTemperature } from '@/utils/format';
+import { AppText } from '../shared/AppText';
+import { Glyph } from '../shared/Glyph';
+import { Skeleton } from '../shared/Skeleton';
+
+interface Props {
+  vehicleId: string;
+  quiet: ColorName;
+}
+
+export function StatusFooter({ vehicleId, quiet }: Props): ReactElement {
+  const { t } = useTranslation();
+  const now = useSnapshot(vehicleId, ({ ignitionOn, cabinTempC }, _, { settings }) => ({
+    ignitionOn,
+    cabinTempC,
+    tempUnit: settings.tempUnit,
+  }));
+  const color = now?.live ? 'white' : 'silver';
+  const stats = [
+    {
+      testID: 'ignition',
+      icon: 'power',
+      name: t('dashboard.ignition'),
+      value: now && t(now.ignitionOn ? 'common.on' : 'common.off'),
+    },
+    {
+      testID: 'cabin-temperature',
+      icon: 'thermometer',
+      name: t('dashboard.cabin'),
+      value: now && formatTemperature(now.cabinTempC, now.tempUnit),
+    },
+  ] as const;
+
+  return (
+    <View className="flex-row flex-wrap justify-between gap-2 border-t border-white/20 pt-3">
+      {stats.map(({ testID, icon, name, value }) => (
+        <View accessible key={testID} className="max-w-full">
+          <AppText variant="label" color={quiet}>
+            {name}
+          </AppText>
+          {value ? (
+            <View className="flex-row items-center gap-1.5">
+              <Glyph name={icon} size={16} color={color} />
+              <AppText testID={testID} variant="figure" color={color} className="shrink">
+                {value}
+              </AppText>
+            </View>
+          ) : (
+            <Skeleton onNavy height={24} width={72} />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

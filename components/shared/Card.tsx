@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
+import { SHADOWS } from '@/constants/theme';
+
+const LOOK = 'rounded-card border border-mist bg-white';
+const SHADOW = { boxShadow: SHADOWS.card };
+
+type Props = Omit<ViewProps, 'style' | 'hitSlop'> & Pick<PressableProps, 'onPress'>;
+
+/** A white card. With `onPress` the whole of it is a button. */
+export function Card({ className = '', ...props }: Props): ReactElement {
+  return props.onPress ? (
+    <Pressable
+      role="button"
+      {...props}
+      className={`${LOOK} active:bg-mist ${className}`}
+      style={SHADOW}
+    />
+  ) : (
+    <View {...props} className={`${LOOK} ${className}`} style={SHADOW} />
+  );
+}

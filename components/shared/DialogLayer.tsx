@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Scroller } from './Scroller';
+
+interface Props {
+  /** The dialog's accessible name. */
+  name: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The steps of one flow share a layer, since iOS cannot show a modal while another is closing. */
+export function DialogLayer({ name, onClose, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={name}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 bg-navy/60" style={{ paddingTop: top, paddingBottom: bottom }}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <Scroller className="w-full max-w-[390px] justify-center self-center p-4 roomy:px-6">
+            {children}
+          </Scroller>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

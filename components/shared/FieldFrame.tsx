@@ -1,0 +1,83 @@
+import { use, useEffect, useState, type ReactElement } from 'react';
+import { View, type TextInputProps, type TextStyle } from 'react-native';
+import { COLORS, type ColorName } from '@/constants/theme';
+import { Announced } from './Announced';
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { FocusedField } from './Scroller';
+
+export interface FieldFrameProps {
+  label: string;
+  icon: GlyphName;
+  error?: string;
+  note?: string;
+  locked?: boolean;
+  onNavy?: boolean;
+}
+
+type InputProps = Pick<TextInputProps, 'aria-label' | 'placeholderTextColor' | 'style'> & {
+  onFocus(): void;
+  onBlur(): void;
+};
+
+/** The frame shows the focus, so the input needs no outline of its own. */
+const INPUT_STYLE: TextStyle = {
+  color: COLORS.navy,
+  minHeight: 52,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+};
+
+/** The label, box and error around any input. */
+export function FieldFrame(
+  props: FieldFrameProps & { children(input: InputProps): ReactElement },
+): ReactElement {
+  const { label, icon, error, note, locked, onNavy, children } = props;
+  const [view, setView] = useState<View | null>(null);
+  const reportFocus = use(FocusedField);
+  const [focused, setFocused] = useState(false);
+  useEffect(() => {
+    if (!focused) return;
+    reportFocus(view);
+    return () => reportFocus(null);
+  }, [focused, view, reportFocus]);
+
+  const [quiet, wrong, active]: ColorName[] = onNavy
+    ? ['mutedOnNavy', 'redOnNavy', 'gold']
+    : ['muted', 'red', 'navy'];
+  const border = (error ? wrong : focused && !locked && active) || 'silver';
+  const input: InputProps = {
+    'aria-label': label,
+    placeholderTextColor: COLORS[locked ? 'stale' : 'muted'],
+    style: INPUT_STYLE,
+    onFocus: () => setFocused(true),
+    onBlur: () => setFocused(false),
+  };
+
+  return (
+    <View ref={setView} collapsable={false} className="gap-2">
+      <AppText aria-hidden variant="label" color={quiet} className="px-3">
+        {label}
+      </AppText>
+      <View
+        className="flex-row items-center gap-3 rounded-control border-2 px-4"
+        style={{ borderColor: COLORS[border], backgroundColor: COLORS[locked ? 'line' : 'white'] }}
+      >
+        <Glyph name={locked ? 'lock-closed' : icon} />
+        <View className="flex-1">{children(input)}</View>
+      </View>
+      {error ? (
+        <Announced urgent text={error} className="px-3">
+          <AppText variant="strong" color={wrong}>
+            {error}
+          </AppText>
+        </Announced>
+      ) : null}
+      {note ? (
+        <AppText color={quiet} className="px-3">
+          {note}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+
+type Props = FieldFrameProps & TextInputProps;
+
+/** It has no `maxLength`: a paste that is too long gets a message, and is not silently cut. */
+export function TextField({ label, icon, error, note, onNavy, ...typing }: Props): ReactElement {
+  return (
+    <FieldFrame {...{ label, icon, error, note, onNavy }}>
+      {(input) => (
+        <TextInput autoCorrect={false} {...typing} {...input} className="font-strong text-value" />
+      )}
+    </FieldFrame>
+  );
+}

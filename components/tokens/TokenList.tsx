@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Vehicle } from '@/domain/vehicle';
+import { useAppSelector } from '@/hooks/useAppStore';
+import type { TokenStep } from '@/hooks/useTokenFlow';
+import { useTokenList } from '@/hooks/useTokenList';
+import { selectPhase } from '@/store/selectors';
+import { ConnectionTrouble } from '../dashboard/ConnectionTrouble';
+import { EmptyState } from '../shared/EmptyState';
+import { RowList } from '../shared/RowList';
+import { Scroller } from '../shared/Scroller';
+import { Skeleton } from '../shared/Skeleton';
+import { SlotsSummary } from './SlotsSummary';
+import { TokenRow } from './TokenRow';
+import { VanishedBanner } from './VanishedBanner';
+
+/** Far enough for all eight rows, so that a screen reader can reach each one. */
+const DRAW_DISTANCE = 2000;
+
+interface Props {
+  vehicle: Vehicle;
+  onStep(step: TokenStep): void;
+}
+
+export function TokenList({ vehicle, onStep }: Props): ReactElement {
+  const { t } = useTranslation();
+  const tokens = useTokenList(vehicle.id);
+  const away = useAppSelector((state) => selectPhase(state, vehicle.id) === 'disconnected');
+
+  if (!tokens) {
+    return (
+      <Scroller>
+        <ConnectionTrouble vehicle={vehicle} />
+        {away ? (
+          <EmptyState
+            icon="bluetooth"
+            title={t('tokens.unavailable')}
+            text={t('tokens.unavailableText')}
+          />
+        ) : (
+          [84, 124, 124].map((height, index) => <Skeleton key={index} height={height} />)
+        )}
+      </Scroller>
+    );
+  }
+  return (
+    <RowList
+      items={tokens}
+      keyOf={({ tokenSerial }) => tokenSerial}
+      rowOf={(token) => <TokenRow vehicleId={vehicle.id} token={token} onStep={onStep} />}
+      drawDistance={DRAW_DISTANCE}
+      header={
+        <>
+          <VanishedBanner vehicleId={vehicle.id} />
+          <SlotsSummary tokens={tokens} />
+          {tokens.length === 0 && (
+            <EmptyState icon="key" title={t('tokens.emptyTitle')} text={t('tokens.emptyText')} />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isAlert } from '@/domain/status';
+import type { Vehicle } from '@/domain/vehicle';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import { useToday } from '@/hooks/useTicking';
+import { formatMoment } from '@/utils/format';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { Card } from '../shared/Card';
+import { Glyph } from '../shared/Glyph';
+import { IconDisc } from '../shared/IconDisc';
+import { STATE_LOOKS } from '../shared/stateLooks';
+
+interface Props {
+  vehicle: Vehicle;
+  onPress(): void;
+}
+
+export function VehicleRow({ vehicle, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const last = useSnapshot(vehicle.id, ({ unitState, receivedAt }, live) => ({
+    unitState,
+    seenAt: live ? null : receivedAt,
+  }));
+  const state = last?.unitState ?? 'unknown';
+  const { icon, tone } = STATE_LOOKS[state];
+  const seen = last?.seenAt
+    ? t('vehicles.lastSeen', { time: formatMoment(last.seenAt, today) })
+    : t(last ? 'connection.connected' : 'vehicles.neverSeen');
+
+  return (
+    <Card testID="vehicle-row" onPress={onPress} className="flex-row items-center gap-4 p-4">
+      <IconDisc
+        tile
+        icon="car-sport"
+        tone={last?.live && isAlert(state) ? tone : 'gold'}
+        size={56}
+      />
+      <View className="flex-1 gap-1.5">
+        <AppText variant="title">{vehicle.name}</AppText>
+        <View className="flex-row flex-wrap gap-1.5">
+          {vehicle.plate ? <Badge tone="mist" text={vehicle.plate} /> : null}
+          <Badge icon={icon} tone={last?.live ? tone : 'grey'} text={t(`states.${state}`)} />
+        </View>
+        <AppText variant="small" color="stale">
+          {seen}
+        </AppText>
+      </View>
+      <Glyph name="chevron-forward" color="muted" />
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FaultError, faultOf, type Fault } from '@/domain/faults';
+import { lockedUntilFor, type PinPurpose } from '@/domain/lockout';
+import { formatSpan } from '@/utils/format';
+import { useAppSelector } from './useAppStore';
+import type { FieldBinding } from './useForm';
+import { useSecondsUntil } from './useTicking';
+
+export interface PinBinding extends FieldBinding {
+  /** The countdown or the tries left, under the error. */
+  note: string | undefined;
+  locked: boolean;
+}
+
+interface PinEntry {
+  binding: PinBinding;
+  busy: boolean;
+  /** Resolves with any fault that is not about the PIN, since those are shown at the field. */
+  submit(attempt: () => Promise<void>): Promise<Fault | null>;
+}
+
+/** What every PIN field does: it shows a refusal, empties itself, and obeys the lockout. */
+export function usePinEntry(field: FieldBinding, deviceId: string, purpose: PinPurpose): PinEntry {
+  const { t } = useTranslation();
+  const lockedUntil = useAppSelector((state) => lockedUntilFor(state.lockouts[deviceId], purpose));
+  const secondsLocked = useSecondsUntil(lockedUntil);
+  const [refusal, setRefusal] = useState<FaultError | null>(null);
+  const [busy, setBusy] = useState(false);
+  // A second tap can land before the render that disables the button.
+  const running = useRef(false);
+
+  const locked = secondsLocked > 0;
+  const triesLeft = refusal?.verdict?.triesLeft;
+  const tries = triesLeft ? t('form.triesLeft', { count: triesLeft }) : undefined;
+  return {
+    busy,
+    binding: {
+      value: field.value,
+      error: field.error ?? (refusal?.fault === 'wrongPin' ? t('faults.wrongPin') : undefined),
+      note: locked ? t('form.lockedFor', { time: formatSpan(secondsLocked) }) : tries,
+      locked,
+      onChangeText(text) {
+        setRefusal(null);
+        field.onChangeText(text);
+      },
+    },
+    async submit(attempt) {
+      if (running.current || locked) return null;
+      running.current = true;
+      setBusy(true);
+      setRefusal(null);
+      try {
+        await attempt();
+        return null;
+      } catch (error) {
+        const aboutPin = ['wrongPin', 'lockedOut'].includes(faultOf(error));
+        if (!(aboutPin && error instanceof FaultError)) return faultOf(error);
+        field.onChangeText('');
+        setRefusal(error);
+        return null;
+      } finally {
+        running.current = false;
+        setBusy(false);
+      }
+    },
+  };
+}

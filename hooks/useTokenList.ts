@@ -1,0 +1,10 @@
+import type { Token } from '@/domain/tokens';
+import { selectTokenBook, selectTokensCurrent } from '@/store/selectors';
+import { useAppSelector } from './useAppStore';
+
+/** The unit's tokens, or null unless the list is known to be the unit's as it is now. */
+export function useTokenList(vehicleId: string): Token[] | null {
+  return useAppSelector((state) =>
+    selectTokensCurrent(state, vehicleId) ? selectTokenBook(state, vehicleId).tokens : null,
+  );
+}

@@ -1,0 +1,6 @@
+// First, because the curve library looks for a source of randomness as it loads.
+import '@/utils/cryptoGlobal';
+import { registerRootComponent } from 'expo';
+import App from './app/App';
+
+registerRootComponent(App);
