@@ -172,3 +172,27 @@ test('the unit keeps the keys of its eight latest phones', async () => {
   expect(await reconnect(targets[0])).toBe('disconnected');
   expect(await reconnect(targets[1])).toBe('connected');
 });
+
+test('a proof and command held back in the air do nothing when they are let go', async () => {
+  const { unit, clock, commands } = await connectedRig();
+  const held = [];
+  unit.overhear = (message, handle) =>
+    ['pinProof', 'valet'].includes(message.kind)
+      ? held.push(() => handle(message))
+      : handle(message);
+  const outcome = refusal(commands().setValet(true, { pin: '1234' }));
+  await clock.advance(10_000);
+  expect([(await outcome).fault, held.length]).toEqual(['noResponse', 2]);
+  held.forEach((release) => release());
+  expect(unit.memory.executed).toEqual([]);
+});
+
+test("setting the unit's clock back neither lifts its lock nor makes it outlast an hour", async () => {
+  const rig = sessionRig();
+  await wrongPins(rig, 3);
+  rig.clock.jump(-365 * 86_400_000);
+  expect((await refusal(rig.pair())).fault).toBe('lockedOut');
+  await rig.clock.advance(3_600_000);
+  await rig.pair();
+  expect(rig.phase()).toBe('connected');
+});
