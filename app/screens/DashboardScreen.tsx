@@ -7,6 +7,7 @@ import { FlapsCard } from '@/components/dashboard/FlapsCard';
 import { ParkingTile } from '@/components/dashboard/ParkingTile';
 import { StatusCard } from '@/components/dashboard/StatusCard';
 import { TokensTile } from '@/components/dashboard/TokensTile';
+import { ValetBanner } from '@/components/dashboard/ValetBanner';
 import { ValetTile } from '@/components/dashboard/ValetTile';
 import { VehicleBanners } from '@/components/dashboard/VehicleBanners';
 import { Page } from '@/components/shared/Page';
@@ -32,9 +33,10 @@ export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): Re
   return (
     <Page header={<TitleBar title={vehicle.name} right={gear} />}>
       <Scroller>
-        <VehicleBanners vehicleId={vehicleId} onCheckTokens={opener('Tokens')} />
+        <ValetBanner vehicleId={vehicleId} />
         <StatusCard vehicle={vehicle} />
         <ConnectionTrouble vehicle={vehicle} />
+        <VehicleBanners vehicleId={vehicleId} onCheckTokens={opener('Tokens')} />
         <FlapsCard vehicleId={vehicleId} />
         <BatteryCard vehicle={vehicle} onPress={opener('Battery')} />
         <View className="flex-row flex-wrap gap-2">

@@ -4,6 +4,7 @@ import type { Vehicle } from '@/domain/vehicle';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useSavedPin, type PinNeeded } from '@/hooks/useSavedPin';
 import { useToast } from '@/hooks/useToast';
+import { selectIsLive } from '@/store/selectors';
 import { setValet, valetObstacle } from '@/store/thunks/valet';
 import { DialogCard } from '../shared/DialogCard';
 import { DialogLayer } from '../shared/DialogLayer';
@@ -22,6 +23,7 @@ export function ValetTile({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const toast = useToast();
   const withSavedPin = useSavedPin(vehicle);
   const inValet = useAppSelector((state) => state.snapshots[vehicle.id]?.unitState === 'valet');
+  const live = useAppSelector((state) => selectIsLive(state, vehicle.id));
   const busy = useAppSelector((state) => state.command.kind === 'valet');
   const [request, setRequest] = useState<Request | null>(null);
   const close = (): void => setRequest(null);
@@ -67,8 +69,8 @@ export function ValetTile({ vehicle }: { vehicle: Vehicle }): ReactElement {
       <ActionTile
         icon="person"
         name={t('valet.title')}
-        note={t(inValet ? 'common.on' : 'common.off')}
-        tone={inValet ? 'gold' : undefined}
+        note={live ? t(inValet ? 'common.on' : 'common.off') : t('tokens.offline')}
+        tone={live && inValet ? 'gold' : undefined}
         onPress={begin}
       />
       {request && dialog(request)}

@@ -11,20 +11,16 @@ interface Props {
   onCheckTokens(): void;
 }
 
-/** These stay while out of range, since they are the last thing known. */
+/** What the owner has yet to act on. These stay while out of range. */
 export function VehicleBanners({ vehicleId, onCheckTokens }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const valet = useAppSelector((state) => state.snapshots[vehicleId]?.unitState === 'valet');
   const alertsFailed = useAppSelector((state) => state.device.alertsFailed);
   const count = useAppSelector(
     (state) => selectTokenBook(state, vehicleId).tokens.filter(({ review }) => review).length,
   );
   return (
     <>
-      {valet && (
-        <Banner testID="valet-banner" tone="gold" icon="warning" text={t('valet.banner')} />
-      )}
       {count > 0 && (
         <Banner
           tone="red"

@@ -28,7 +28,7 @@ export interface ActionButtonProps {
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const { text, onPress, look = 'navy', icon, name = text, compact, busy, disabled } = props;
   const { ground, ink } = LOOKS[look];
-  const size = compact ? 'min-h-11 max-w-full px-4' : 'min-h-14 px-5';
+  const size = compact ? 'min-h-11 min-w-11 max-w-full px-4' : 'min-h-14 px-5';
   return (
     <Pressable
       role="button"

@@ -12,7 +12,7 @@ interface Props {
 
 /** The steps of one flow share a layer, since iOS cannot show a modal while another is closing. */
 export function DialogLayer({ name, onClose, children }: Props): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, right } = useSafeAreaInsets();
   return (
     <Modal
       aria-label={name}
@@ -21,7 +21,10 @@ export function DialogLayer({ name, onClose, children }: Props): ReactElement {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <View className="flex-1 bg-navy/60" style={{ paddingTop: top, paddingBottom: bottom }}>
+      <View
+        className="flex-1 bg-navy/60"
+        style={{ paddingTop: top, paddingBottom: bottom, paddingRight: right }}
+      >
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <Scroller className="w-full max-w-[390px] justify-center self-center p-4 roomy:px-6">
             {children}

@@ -9,7 +9,7 @@ export function VehiclesHeader({ onSettings }: { onSettings(): void }): ReactEle
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
-    <View className="-mb-14 rounded-b-hero bg-gold pb-16" style={{ paddingTop: top }}>
+    <View className="-mb-14 rounded-b-hero bg-gold pb-18" style={{ paddingTop: top }}>
       <View className="column gap-3 pt-4">
         <View className="flex-row items-center gap-2">
           <AppText variant="action" className="flex-1">

@@ -19,7 +19,7 @@ export const en = {
     and: 'and',
   },
   onboarding: {
-    headline: 'Know your vehicle is safe.',
+    headline: 'Your vehicle, at a glance.',
     promise: 'No account and no server. Nothing leaves this phone.',
     intro: 'The app needs these to work:',
     continue: 'Continue',
@@ -32,7 +32,7 @@ export const en = {
     bluetooth: { name: 'Bluetooth', why: 'To talk to the security unit in your vehicle.' },
     location: {
       name: 'Location',
-      why: 'This Android version needs it to scan for Bluetooth. Your position is never read.',
+      why: 'Android 11 and older need it to scan for Bluetooth. Your position is never read.',
     },
     notifications: { name: 'Notifications', why: 'To tell you of an alarm while connected.' },
   },

@@ -21,7 +21,7 @@ export const es: Translation = {
     and: 'y',
   },
   onboarding: {
-    headline: 'Tu vehículo, a salvo.',
+    headline: 'Tu vehículo, de un vistazo.',
     promise: 'Sin cuenta y sin servidor. Nada sale de este teléfono.',
     intro: 'La app necesita esto para funcionar:',
     continue: 'Continuar',
@@ -34,7 +34,7 @@ export const es: Translation = {
     bluetooth: { name: 'Bluetooth', why: 'Para hablar con la unidad de seguridad de tu vehículo.' },
     location: {
       name: 'Ubicación',
-      why: 'Esta versión de Android la exige para buscar por Bluetooth. Tu posición nunca se lee.',
+      why: 'Android 11 y anteriores la exigen para buscar por Bluetooth. Tu posición nunca se lee.',
     },
     notifications: {
       name: 'Notificaciones',

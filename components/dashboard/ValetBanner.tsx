@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { Banner } from '../shared/Banner';
+
+/** It stays while out of range, since the last thing known is that protection is off. */
+export function ValetBanner({ vehicleId }: { vehicleId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const valet = useAppSelector((state) => state.snapshots[vehicleId]?.unitState === 'valet');
+  if (!valet) return null;
+  return <Banner testID="valet-banner" tone="gold" icon="warning" text={t('valet.banner')} />;
+}
