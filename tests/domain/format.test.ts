@@ -1,0 +1,62 @@
+import { flapSentence } from '@/utils/flapSentence';
+import { formatMoment, formatSpan, formatTemperature, formatVolts } from '@/utils/format';
+import { i18n } from '@/utils/i18n';
+
+beforeEach(() => i18n.changeLanguage('en'));
+
+test.each([
+  [-40, '-40.0 °C', '-40.0 °F'],
+  [-18, '-18.0 °C', '-0.4 °F'],
+  [-17.5, '-17.5 °C', '0.5 °F'],
+  [-0.5, '-0.5 °C', '31.1 °F'],
+  [0, '0.0 °C', '32.0 °F'],
+  [21.5, '21.5 °C', '70.7 °F'],
+  [85, '85.0 °C', '185.0 °F'],
+  [null, '—', '—'],
+])('%p °C reads %s and %s', (celsius, inC, inF) => {
+  expect([formatTemperature(celsius, 'C'), formatTemperature(celsius, 'F')]).toEqual([inC, inF]);
+});
+
+test.each([
+  [0, '0.0 V'],
+  [11.5, '11.5 V'],
+  [11.79, '11.79 V'],
+  [12.05, '12.05 V'],
+  [20, '20.0 V'],
+  [null, '—'],
+])('%p V reads %s', (volts, text) => expect(formatVolts(volts)).toBe(text));
+
+test.each([
+  [60, '60 s'],
+  [121, '3 min'],
+  [86_400, '24 h'],
+])('%i seconds read %s', (seconds, text) => expect(formatSpan(seconds)).toBe(text));
+
+test('a moment has its date unless it is today, in the language chosen', async () => {
+  const moment = new Date(2027, 0, 5, 23, 59).toISOString();
+  expect(formatMoment(moment, new Date(2027, 0, 5).getTime())).toBe('11:59 PM');
+  expect(formatMoment(moment, new Date(2027, 0, 6).getTime())).toBe('Jan 5, 2027, 11:59 PM');
+  await i18n.changeLanguage('es');
+  expect([formatMoment(moment), formatVolts(12.56)]).toEqual(['5 ene 2027, 23:59', '12,56 V']);
+});
+
+test.each([
+  [[], 'All closed', 'Todo cerrado'],
+  [['trunk'], 'Trunk open', 'Maletero abierto'],
+  [['doorFL'], 'Front left door open', 'Puerta delantera izquierda abierta'],
+  [
+    ['trunk', 'doorRL'],
+    'Trunk and rear left door open',
+    'Maletero y puerta trasera izquierda abiertos',
+  ],
+  [['doorFL', 'doorFR', 'doorRL', 'doorRR'], 'All doors open', 'Todas las puertas abiertas'],
+  [
+    ['bonnet', 'trunk', 'doorFL', 'doorFR', 'doorRL', 'doorRR'],
+    'Bonnet, trunk and all doors open',
+    'Capó, maletero y todas las puertas abiertos',
+  ],
+])('%j reads "%s"', async (open, english, spanish) => {
+  expect(flapSentence(open)).toBe(english);
+  await i18n.changeLanguage('es');
+  expect(flapSentence(open)).toBe(spanish);
+});

@@ -1,0 +1,30 @@
+import { demoTranslations } from '@/constants/translations/demo';
+import { en } from '@/constants/translations/en';
+import { es } from '@/constants/translations/es';
+import { i18n } from '@/utils/i18n';
+
+const entries = (node, path = []) =>
+  typeof node === 'string'
+    ? [[path.join('.'), node]]
+    : Object.entries(node).flatMap(([key, child]) => entries(child, [...path, key]));
+
+const placeholders = (language) =>
+  Object.fromEntries(
+    entries(language).map(([key, text]) => [key, text && (text.match(/{{\w+}}/g) ?? []).sort()]),
+  );
+
+test.each([
+  ['app', { en, es }],
+  ['demo', demoTranslations],
+])('both languages of the %s have every key, with the same placeholders', (_, languages) => {
+  expect(placeholders(languages.es)).toEqual(placeholders(languages.en));
+});
+
+test.each(['<b>', '{{name}}', '{{count}}', '$t(appName)', "$& Tom & Jo's"])(
+  'the name %s stays text in every message',
+  (name) => {
+    for (const [key, text] of entries(en).filter(([, text]) => /{{names?}}/.test(text))) {
+      expect(i18n.t(key, { name, names: name })).toBe(text.replace(/{{names?}}/, () => name));
+    }
+  },
+);
