@@ -51,11 +51,6 @@ for (const [language, width, textSize] of [
       await page.addStyleTag({ content: `html { font-size: ${textSize}% }` });
       const look = async (stop) => {
         faults.push(...(await page.evaluate(clippedText)).map((text) => `${stop}: ${text}`));
-        if (process.env.SCREENSHOTS) {
-          await page.screenshot({
-            path: `${process.env.SCREENSHOTS}/${language}-${width}-${textSize}-${stop}.png`,
-          });
-        }
       };
       await tour(app, language, look, LONG_NAMES);
       expect(faults).toEqual([]);
@@ -81,4 +76,21 @@ test('the focused field and its button stay in view when a keyboard takes half t
   await app.tap('Cancel');
   await app.tap('Vehicle settings');
   await withKeyboard('Low-voltage threshold (V)', 'Save');
+});
+
+test('an alarm comes into view on a Dashboard that was scrolled down', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.start();
+  await app.button('Tokens').scrollIntoViewIfNeeded();
+  await expect(app.id('unit-state')).not.toBeInViewport();
+  await app.set({ unitState: 'alarm' });
+  await expect(app.id('unit-state')).toBeInViewport({ ratio: 1 });
+});
+
+test('the check for clipping does see text that does not fit', async ({ app, page }) => {
+  await app.start();
+  await page.addStyleTag({
+    content: '[data-testid=flaps] { white-space: pre !important; font-size: 90px !important }',
+  });
+  expect(await page.evaluate(clippedText)).toEqual(['All closed']);
 });

@@ -14,6 +14,7 @@ import { Page } from '@/components/shared/Page';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Scroller } from '@/components/shared/Scroller';
 import { TitleBar } from '@/components/shared/TitleBar';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useWatchVehicle } from '@/hooks/useWatchVehicle';
 import type { VehicleRoute, VehicleScreenProps } from '../routes';
 
@@ -21,6 +22,8 @@ export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): Re
   const { t } = useTranslation();
   const vehicleId = vehicle.id;
   useWatchVehicle(vehicleId);
+  // A new state, an alarm above all, must not arrive scrolled out of sight.
+  const unitState = useAppSelector((state) => state.snapshots[vehicleId]?.unitState);
   const opener = (route: VehicleRoute) => (): void => navigation.navigate(route, { vehicleId });
   const gear = (
     <RoundButton
@@ -32,8 +35,8 @@ export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): Re
 
   return (
     <Page header={<TitleBar title={vehicle.name} right={gear} />}>
-      <Scroller>
-        <ValetBanner vehicleId={vehicleId} />
+      <ValetBanner vehicleId={vehicleId} />
+      <Scroller topic={unitState}>
         <StatusCard vehicle={vehicle} />
         <ConnectionTrouble vehicle={vehicle} />
         <VehicleBanners vehicleId={vehicleId} onCheckTokens={opener('Tokens')} />

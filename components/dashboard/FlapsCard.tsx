@@ -12,6 +12,8 @@ import { Skeleton } from '../shared/Skeleton';
 import { CarDiagram } from './CarDiagram';
 import { CAR_BOX } from './carShapes';
 
+const LONG_SENTENCE = 30;
+
 export function FlapsCard({ vehicleId }: { vehicleId: string }): ReactElement {
   const { t } = useTranslation();
   const flaps = useSnapshot(vehicleId, ({ bonnet, trunk, doorFL, doorFR, doorRL, doorRR }) => {
@@ -32,7 +34,7 @@ export function FlapsCard({ vehicleId }: { vehicleId: string }): ReactElement {
         <Announced text={sentence}>
           <AppText
             testID="flaps"
-            variant={open.length > 2 ? 'value' : 'title'}
+            variant={sentence.length > LONG_SENTENCE ? 'value' : 'title'}
             color={flaps.live ? ink : 'muted'}
           >
             {sentence}

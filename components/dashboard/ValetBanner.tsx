@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { Banner } from '../shared/Banner';
 
@@ -8,5 +9,9 @@ export function ValetBanner({ vehicleId }: { vehicleId: string }): ReactElement 
   const { t } = useTranslation();
   const valet = useAppSelector((state) => state.snapshots[vehicleId]?.unitState === 'valet');
   if (!valet) return null;
-  return <Banner testID="valet-banner" tone="gold" icon="warning" text={t('valet.banner')} />;
+  return (
+    <View className="column pt-3">
+      <Banner testID="valet-banner" tone="gold" icon="warning" text={t('valet.banner')} />
+    </View>
+  );
 }
