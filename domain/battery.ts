@@ -11,7 +11,7 @@ const EMPTY = 1180;
 const FULL = 1260;
 const WEAK_START = 960;
 
-export const REST_MS = 6 * HOUR_MS;
+const REST_MS = 6 * HOUR_MS;
 export const SUSTAINED_MS = 10 * SECOND_MS;
 
 const hundredths = (volts: number): number => Math.round(volts * 100);

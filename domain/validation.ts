@@ -2,10 +2,10 @@ import { number, string, ValidationError, type Schema } from 'yup';
 import { parseDecimal, withPlainDigits } from './numbers';
 import { tidy, visibleLength } from './text';
 
-export const LIMITS = {
-  name: { min: 1, max: 30 },
-  plate: { min: 0, max: 12 },
-  label: { min: 0, max: 20 },
+const LIMITS = {
+  name: 30,
+  plate: 12,
+  label: 20,
   pin: { min: 4, max: 8 },
   threshold: { min: 10, max: 13 },
 } as const;
@@ -41,13 +41,13 @@ export type FieldName = keyof Values;
 export type ValuesOf<Name extends FieldName> = Pick<Values, Name>;
 
 const SCHEMAS: { [Name in FieldName]: Schema<Values[Name]> } = {
-  name: text(LIMITS.name.max, 'nameTooLong').test(
+  name: text(LIMITS.name, 'nameTooLong').test(
     'min',
     'nameMissing',
     (value) => visibleLength(value) > 0,
   ),
-  plate: text(LIMITS.plate.max, 'plateTooLong'),
-  label: text(LIMITS.label.max, 'labelTooLong'),
+  plate: text(LIMITS.plate, 'plateTooLong'),
+  label: text(LIMITS.label, 'labelTooLong'),
   pin: string()
     .defined()
     .transform((typed: string) => withPlainDigits(typed).replace(/\s/g, ''))

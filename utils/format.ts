@@ -8,7 +8,7 @@ import { i18n } from './i18n';
 
 export const NO_READING = '—';
 
-export function formatNumber(value: number, decimals: number): string {
+function formatNumber(value: number, decimals: number): string {
   return value.toFixed(decimals).replace('.', i18n.t('common.decimalMark'));
 }
 

@@ -15,7 +15,7 @@ export interface FieldFrameProps {
   onNavy?: boolean;
 }
 
-type InputProps = Pick<TextInputProps, 'aria-label' | 'placeholderTextColor' | 'style'> & {
+type FramedInput = Pick<TextInputProps, 'aria-label' | 'placeholderTextColor' | 'style'> & {
   onFocus(): void;
   onBlur(): void;
 };
@@ -30,7 +30,7 @@ const INPUT_STYLE: TextStyle = {
 
 /** The label, box and error around any input. */
 export function FieldFrame(
-  props: FieldFrameProps & { children(input: InputProps): ReactElement },
+  props: FieldFrameProps & { children(input: FramedInput): ReactElement },
 ): ReactElement {
   const { label, icon, error, note, locked, onNavy, children } = props;
   const [view, setView] = useState<View | null>(null);
@@ -46,7 +46,7 @@ export function FieldFrame(
     ? ['mutedOnNavy', 'redOnNavy', 'gold']
     : ['muted', 'red', 'navy'];
   const border = (error ? wrong : focused && !locked && active) || 'silver';
-  const input: InputProps = {
+  const input: FramedInput = {
     'aria-label': label,
     placeholderTextColor: COLORS[locked ? 'stale' : 'muted'],
     style: INPUT_STYLE,
