@@ -27,6 +27,11 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     expect(bundle.includes('monitorCharacteristicForDevice')).toBe(true);
   });
 
+  it("holds none of the curve library's other curves", () => {
+    expect(read('node_modules/@noble/curves/nist.js')).toContain('P384-SHA384');
+    expect(bundle.includes('P384-SHA384')).toBe(false);
+  });
+
   // Either would throw as it loads on iOS, where it is not linked.
   it.each(['getBondedPeripherals', 'ExpoLocation'])('holds %s on Android only', (name) => {
     expect(bundle.includes(name)).toBe(platform === 'android');

@@ -1,12 +1,11 @@
 // SPAKE2+ as in RFC 9383, with P-256, SHA-256, HKDF and HMAC.
-import { p256 } from '@noble/curves/nist.js';
 import { numberToBytesBE, numberToBytesLE } from '@noble/curves/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { derive } from './keys';
+import { Point } from './p256';
 
-const { Point } = p256;
 type CurvePoint = typeof Point.BASE;
 
 // The library's default table for the base point takes longer to build than a whole PIN auth.
