@@ -71,4 +71,125 @@ export class DemoApp {
     await this.field('PIN').fill(pin);
     await this.tap('Confirm');
   }
+
+  toggle(name) {
+    return this.page.getByRole('switch', { name, exact: true });
+  }
+
+  choose(name) {
+    return this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  sees(text) {
+    return expect(this.text(text)).toBeVisible();
+  }
+
+  expectConnection(phase) {
+    return expect(this.id('connection')).toHaveText(phase);
+  }
+
+  async expectExecuted(commands) {
+    expect(await this.unit('executed')).toEqual(commands);
+  }
+
+  /** Needs the held clock. */
+  pass(seconds) {
+    return this.page.clock.runFor(seconds * 1000);
+  }
+
+  /** Unfolds the stand-in panel for `act`, and folds it away again. */
+  async inPanel(act) {
+    const bar = this.page.getByRole('button', { name: /Demo:/ });
+    await bar.click();
+    await act();
+    await bar.click();
+  }
+
+  openVehicle(name = 'Van') {
+    return this.id('vehicle-row').filter({ hasText: name }).click();
+  }
+
+  /** Kills the app, runs `meanwhile`, and opens the vehicle again. */
+  async restart(meanwhile = async () => {}) {
+    await this.page.goto('about:blank');
+    await meanwhile();
+    await this.page.goto(this.url);
+    await this.openVehicle();
+  }
+
+  /** The keys in the phone's storage, without the demo's own. */
+  storedKeys() {
+    return this.page.evaluate(() =>
+      Object.keys(localStorage).filter((k) => !k.startsWith('demo.')),
+    );
+  }
+
+  async inSettings(change) {
+    await this.tap('Vehicle settings');
+    await change();
+    await this.tap('Back');
+  }
+
+  savePin() {
+    return this.inSettings(async () => {
+      await this.toggle('Save PIN').click();
+      await this.enterPin();
+      await expect(this.toggle('Save PIN')).toBeChecked();
+    });
+  }
+
+  /** Without a PIN, stops after the confirmation. */
+  async confirmValet(pin?) {
+    await this.tap('Valet');
+    await this.tap('Confirm');
+    if (pin) await this.enterPin(pin);
+  }
+
+  async openTokens(tokens = []) {
+    await this.start({ tokens });
+    await this.tap('Tokens');
+    await this.sees(`${tokens.length} of 8 slots used`);
+  }
+
+  async startLearning() {
+    await this.tap('Add token');
+    await this.enterPin();
+    await this.sees('Bring the token near');
+  }
+
+  async nameToken(name) {
+    await this.field('Token name').fill(name);
+    await this.tap('Save');
+  }
+
+  async failPairing(times) {
+    await this.field('Vehicle name').fill('Van');
+    for (let tries = 0; tries < times; tries++) {
+      await this.field('PIN').fill('0000');
+      await this.tap('Pair');
+      await expect(this.field('PIN')).toHaveValue('');
+      await this.sees('Incorrect PIN');
+    }
+  }
+
+  async recordParking(seconds) {
+    await this.tap('Start');
+    await this.pass(seconds);
+    await this.tap('Stop');
+  }
+
+  /** Resolves once the app has begun its 5 s wait for an answer, so that time can be moved on. */
+  async sendUnanswered(send) {
+    const timers = await this.page.evaluateHandle(() => {
+      const seen = { waits: 0 };
+      const { setTimeout } = window;
+      window.setTimeout = (task, ms, ...rest) => {
+        if (ms === 5000) seen.waits++;
+        return setTimeout(task, ms, ...rest);
+      };
+      return seen;
+    });
+    await send();
+    await this.page.waitForFunction((seen) => seen.waits > 0, timers);
+  }
 }

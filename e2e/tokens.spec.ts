@@ -1,0 +1,213 @@
+import { rgb } from './support/colours';
+import { expect, test } from './support/heldClock';
+import { SERIALS } from './support/serials';
+
+const [FIRST, SECOND, THIRD] = SERIALS;
+const LAST_TOKEN = /This is the last token/;
+const FOREIGN = 'Not added from this phone. Keep it only if you know whose it is.';
+const NEW_TOKEN = 'A new token can start this vehicle';
+
+async function swipe(app, distance) {
+  const { x, y, width } = await app.id('token-row').first().boundingBox();
+  const from = x + width / 2 - distance / 2;
+  await app.page.mouse.move(from, y + 30);
+  await app.page.mouse.down();
+  await app.page.mouse.move(from + distance, y + 30, { steps: 12 });
+  await app.page.mouse.up();
+}
+
+test('the list found at pairing is the baseline, with details a tap away', async ({
+  app,
+  page,
+}) => {
+  await app.openTokens([FIRST, SECOND]);
+  await expect(app.id('token-row')).toHaveText([/Token 1Slot 1.*Battery OK/, /Token 2Slot 2/]);
+  await expect(app.button('Keep')).toHaveCount(0);
+  await app.text('Token 2').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    `Serial${SECOND}First seenMar 10, 2026, 10:00 AM`,
+  );
+});
+
+test('a token presented in the last second is added, with an offer to name it', async ({ app }) => {
+  await app.openTokens();
+  await app.sees('No tokens registered');
+  await app.startLearning();
+  await app.sees('30 s left');
+  await app.pass(29);
+  await app.sees('1 s left');
+  await app.unit('presentToken', [FIRST]);
+  await app.sees('Token added');
+  await app.tap('Not now');
+  await app.sees('1 of 8 slots used');
+  await expect(app.id('token-row')).toHaveText([/Token 1.*Near/]);
+  await expect(app.button('Keep')).toBeHidden();
+});
+
+test('a timeout and a duplicate each leave the list as it was', async ({ app }) => {
+  await app.openTokens([FIRST]);
+  await app.startLearning();
+  await app.pass(30);
+  await app.sees('No token was found in 30 s. Nothing was added.');
+  await app.startLearning();
+  await app.unit('presentToken', [FIRST]);
+  await app.sees('Token already registered');
+  await expect(app.id('token-row')).toHaveCount(1);
+  expect(await app.unit('tokens')).toEqual([{ slot: 1, tokenSerial: FIRST }]);
+});
+
+for (const [how, end] of Object.entries({
+  cancelling: (app) => app.tap('Cancel'),
+  'leaving the screen': (app) => app.tap('Back'),
+  'losing the link': (app) => app.set({ inRange: false }),
+})) {
+  test(`${how} ends learn mode on the unit`, async ({ app }) => {
+    await app.openTokens();
+    await app.startLearning();
+    expect(await app.unit('learning')).toBe(true);
+    await end(app);
+    await expect.poll(() => app.unit('learning')).toBe(false);
+    await expect(app.text('Bring the token near')).toBeHidden();
+    await app.unit('presentToken', [FIRST]);
+    expect(await app.unit('tokens')).toEqual([]);
+  });
+}
+
+test('a saved PIN serves for adding, never for removing', async ({ app }) => {
+  await app.start({ tokens: [FIRST] });
+  await app.savePin();
+  await app.tap('Tokens');
+  await app.tap('Add token');
+  await app.sees('Bring the token near');
+  await app.tap('Cancel');
+  await app.tap('Remove Token 1');
+  await expect(app.field('PIN')).toHaveValue('');
+  await app.expectExecuted(['learn']);
+});
+
+test('a name has at most 20 characters, may be empty, and stays on the phone', async ({ app }) => {
+  await app.openTokens([FIRST]);
+  await app.tap('Rename Token 1');
+  await app.nameToken('x'.repeat(21));
+  await app.sees('A token name has at most 20 characters');
+  await app.nameToken('x'.repeat(20));
+  await app.tap(`Rename ${'x'.repeat(20)}`);
+  await app.nameToken('');
+  await app.sees('Token 1');
+  await app.expectExecuted([]);
+});
+
+test('removing names the token, needs the right PIN and warns on the last', async ({
+  app,
+  page,
+}) => {
+  await app.openTokens([FIRST, SECOND]);
+  await app.tap('Remove Token 2');
+  await app.sees('Remove “Token 2”?');
+  await app.sees(`The token in slot 2, serial ${SECOND}, will no longer start the vehicle.`);
+  await expect(app.text(LAST_TOKEN)).toBeHidden();
+  await app.enterPin('0000');
+  await app.sees('Incorrect PIN');
+  await app.enterPin();
+  await app.sees('“Token 2” removed');
+  await expect(app.id('token-row')).toHaveText([/Token 1/]);
+  await app.tap('Remove Token 1');
+  await app.sees(LAST_TOKEN);
+  await app.tap('Cancel');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await app.expectExecuted([`remove ${SECOND}`]);
+});
+
+test('a swipe to the right renames', async ({ app }) => {
+  await app.openTokens([FIRST]);
+  await swipe(app, 200);
+  await app.nameToken('Spare');
+  await expect(app.id('token-row')).toContainText('Spare');
+});
+
+test('a swipe to the left asks to remove', async ({ app }) => {
+  await app.openTokens([FIRST]);
+  await swipe(app, -200);
+  await app.sees('Remove “Token 1”?');
+  await app.enterPin();
+  await app.sees('No tokens registered');
+});
+
+test('a reused slot inherits neither the name nor the removal', async ({ app }) => {
+  await app.openTokens([FIRST]);
+  await app.tap('Rename Token 1');
+  await app.nameToken('Spare');
+  await app.tap('Remove Spare');
+  await app.unit('eraseToken', [FIRST]);
+  await app.unit('enrolToken', [SECOND]);
+  await app.enterPin();
+  await app.sees('That token is no longer in its slot, so nothing was removed');
+  await expect(app.id('token-row')).toHaveText([/Token 1Slot 1/]);
+  expect(await app.unit('tokens')).toEqual([{ slot: 1, tokenSerial: SECOND }]);
+});
+
+test('nearness and a low battery show live, the battery on the tile too', async ({ app }) => {
+  await app.openTokens([FIRST, SECOND]);
+  await app.unit('setToken', [FIRST, { near: true }]);
+  await app.unit('setToken', [SECOND, { batteryOk: false }]);
+  await expect(app.id('token-row')).toHaveText([/Near.*Battery OK/, /Not near.*Battery low/]);
+  await app.unit('setToken', [FIRST, { near: false }]);
+  await expect(app.text('Not near')).toHaveCount(2);
+  await app.tap('Back');
+  await expect(app.button('Tokens').getByText('Battery low')).toHaveCSS('color', rgb('red'));
+});
+
+test('out of range the list is unavailable, and is read again on return', async ({ app }) => {
+  await app.openTokens([FIRST]);
+  await app.set({ inRange: false });
+  await app.sees('Tokens unavailable');
+  await expect(app.id('token-row')).toHaveCount(0);
+  await expect(app.button('Add token')).toBeDisabled();
+  await app.set({ inRange: true });
+  await app.pass(5);
+  await expect(app.id('token-row')).toHaveCount(1);
+});
+
+test('tokens enrolled at a workshop are flagged until kept or removed', async ({ app }) => {
+  await app.start({ tokens: [FIRST] });
+  await app.set({ inRange: false });
+  for (const serial of [SECOND, THIRD]) await app.unit('enrolToken', [serial]);
+  await app.set({ inRange: true });
+  await app.pass(5);
+  await app.sees('2 new tokens can start this vehicle');
+  await app.tap('Check');
+  await expect(app.text(FOREIGN)).toHaveCount(2);
+  await app.tap('Remove Token 3');
+  await app.enterPin();
+  await app.sees('2 of 8 slots used');
+  await app.restart();
+  await app.sees(NEW_TOKEN);
+  await app.tap('Check');
+  await app.tap('Keep');
+  await app.tap('Back');
+  await expect(app.button('Tokens')).toContainText('2 of 8');
+  await expect(app.text(NEW_TOKEN)).toBeHidden();
+});
+
+test('a token added as the link dropped is shown for the owner to confirm', async ({ app }) => {
+  await app.openTokens();
+  await app.startLearning();
+  await app.set({ silent: true });
+  await app.unit('presentToken', [FIRST]);
+  await app.set({ inRange: false });
+  await app.sees('Tokens unavailable');
+  await app.set({ silent: false, inRange: true });
+  await app.pass(5);
+  await app.sees('This appeared while you were adding a token, unconfirmed. Is it yours?');
+});
+
+test('a token that vanished is reported once', async ({ app }) => {
+  const report = 'Token 2 was removed from the unit, but not by this phone';
+  await app.start({ tokens: [FIRST, SECOND] });
+  await app.unit('eraseToken', [SECOND]);
+  await app.sees(report);
+  await app.tap('Dismiss');
+  await app.restart();
+  await expect(app.button('Tokens')).toContainText('1 of 8');
+  await expect(app.text(report)).toBeHidden();
+});
