@@ -5,26 +5,17 @@ import { scanForUnits, watchVehicle } from '@/store/thunks/connection';
 import { pairVehicle } from '@/store/thunks/pairing';
 import { requestPermissions } from '@/store/thunks/permissions';
 import { deleteVehicle } from '@/store/thunks/vehicles';
-import { systemClock as clock } from '@/unit/Clock';
-import { newMemory } from '@/unit/standIn/memory';
-import { StandInUnit } from '@/unit/standIn/StandInUnit';
 import { createPhoneServices } from '@/utils/phoneServices';
-import { plugInRadio } from '../support/native/bridge';
-import { plugInSystem } from '../support/native/plugInSystem';
-import { StandInRadio } from '../support/native/StandInRadio';
-import { seededBytes } from '../support/seededRandom';
+import { pass, plugInPhone, unitInReach } from './phoneNearUnit';
 
 const android = Platform.OS === 'android';
-/** Even a timer of no length takes a moment, so the default is not 0. */
-const pass = (ms = 50) => jest.advanceTimersByTimeAsync(ms);
 
 let unit, radio, store, system, notifee, blePlx;
 const state = () => store.getState();
 
 /** Starts a new process: the real store over the phone's real services. */
 async function launch(prepare = async () => {}) {
-  ({ system, notifee } = plugInSystem());
-  ({ blePlx } = plugInRadio(radio, clock));
+  ({ system, notifee, blePlx } = plugInPhone(radio));
   await prepare();
   store = createStore(createPhoneServices());
   await pass();
@@ -50,9 +41,7 @@ async function pairVan() {
 beforeEach(async () => {
   jest.useFakeTimers();
   await AsyncStorage.clear();
-  const memory = newMemory(clock.now());
-  unit = new StandInUnit({ clock, randomBytes: seededBytes('journey'), memory });
-  radio = new StandInRadio([unit], clock, 185);
+  ({ unit, radio } = unitInReach());
   await launch();
 });
 

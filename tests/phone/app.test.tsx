@@ -1,0 +1,175 @@
+// The app makes its store as it loads, so these tests are the steps of one visit, in order.
+import '../support/native/setUpScreens';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { Platform } from 'react-native';
+import * as segmented from '@/components/shared/Segmented';
+import { COLORS, FONTS } from '@/constants/theme';
+import { en } from '@/constants/translations/en';
+import { pass, plugInPhone, unitInReach } from './phoneNearUnit';
+
+jest.useFakeTimers();
+const { unit, radio } = unitInReach();
+const { system, notifee, blePlx } = plugInPhone(radio);
+const App = jest.requireActual('@/app/App').default;
+const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+/** Lets something happen, and then whatever the screens do in answer. */
+async function happen(event: () => unknown = () => {}) {
+  await act(async () => void event());
+  for (let round = 0; round < 3; round++) await act(() => pass());
+}
+
+const press = (element) => happen(() => fireEvent.press(element));
+const tap = (name: string) => press(screen.getByRole('button', { name }));
+const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+const expectText = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+const expectIn = (testId: string, text: string | RegExp) =>
+  expect(screen.getByTestId(testId)).toHaveTextContent(text);
+
+beforeAll(async () => {
+  render(<App />);
+  await happen();
+});
+
+// React Native and NativeWind report a prop or a style that they reject on the console.
+afterEach(() => {
+  const said = complaints.flatMap((spy) => spy.mock.calls.splice(0));
+  expect(said).toEqual([]);
+});
+
+afterAll(() => {
+  screen.unmount();
+  jest.clearAllTimers();
+});
+
+it('opens on onboarding, styled, before any prompt', () => {
+  expect(screen.getByText(en.onboarding.headline)).toHaveStyle({
+    fontFamily: FONTS.display,
+    fontSize: 28,
+    color: COLORS.navy,
+  });
+  expect(hideSplash).toHaveBeenCalled();
+  expect(system.prompts).toEqual([]);
+});
+
+it('blocks on a refused permission until it is granted', async () => {
+  system.refusing.add('notifications');
+  await tap(en.onboarding.continue);
+  expectText('Permission Notifications required');
+  system.refusing.clear();
+  await tap(en.permissions.askAgain);
+  expectText(en.vehicles.emptyTitle);
+});
+
+it('goes back from the pairing form to the search, and then pairs', async () => {
+  await tap(en.vehicles.add);
+  await press(screen.getByTestId('unit-row'));
+  await tap(en.common.back);
+  await press(screen.getByTestId('unit-row'));
+  type(en.form.pin, '1234');
+  type(en.form.name, 'Van');
+  await tap(en.pair.submit);
+  expectIn('connection', en.connection.connected);
+});
+
+it('shows live status', async () => {
+  expectIn('unit-state', en.states.armed);
+  await happen(() => unit.set({ trunk: true, batteryV: 11.5 }));
+  expectIn('flaps', 'Trunk open');
+  expectIn('battery-voltage', /^11\.5/);
+});
+
+it('opens the Dashboard from an alarm’s notification', async () => {
+  await tap(en.common.back);
+  expectText(en.vehicles.headline);
+  await happen(() => system.setAppState('background'));
+  await happen(() => unit.set({ unitState: 'alarm' }));
+  expect(notifee.posted).toMatchObject([{ title: 'Alarm: Van' }]);
+  await happen(() => notifee.tap(notifee.posted[0]));
+  await happen(() => system.setAppState('active'));
+  expectIn('unit-state', en.states.alarm);
+  await happen(() => unit.set({ unitState: 'disarmed' }));
+  expectIn('unit-state', en.states.disarmed);
+});
+
+it('adds a token and names it', async () => {
+  await tap(en.tokens.title);
+  await tap(en.tokens.add);
+  type(en.form.pin, '1234');
+  await tap(en.common.confirm);
+  expectText(en.tokens.bringNear);
+  await happen(() => unit.tokens.present('7A41C012'));
+  type(en.form.label, 'Spare');
+  await tap(en.common.save);
+  expectIn('token-row', /Spare/);
+  await tap(en.common.back);
+});
+
+it('draws the battery’s trace', async () => {
+  await press(screen.getByTestId('battery-card'));
+  expectIn('trace-lowest', /^11\.5/);
+  await tap(en.common.back);
+});
+
+it('records a parking session', async () => {
+  await tap(en.parking.title);
+  await tap(en.parking.start);
+  await act(() => pass(2000));
+  await tap(en.parking.stop);
+  expectIn('session-row', /00:00:02/);
+  await tap(en.common.back);
+});
+
+it('asks before leaving unsaved vehicle settings', async () => {
+  await tap(en.vehicleSettings.title);
+  type(en.form.name, 'Truck');
+  await tap(en.common.back);
+  expectText(en.vehicleSettings.discardTitle);
+  await tap(en.common.discard);
+  expect(screen.getByRole('heading', { name: 'Van' })).toBeOnTheScreen();
+});
+
+it('says that Bluetooth is off, and reconnects when it is back', async () => {
+  await happen(() => blePlx.setState('PoweredOff'));
+  expectText(en.faults.bluetoothOff);
+  await happen(() => blePlx.setState('PoweredOn'));
+  expect(screen.queryByText(en.faults.bluetoothOff)).toBeNull();
+  expectIn('connection', en.connection.connected);
+});
+
+it('changes an app setting', async () => {
+  await tap(en.common.back);
+  await tap(en.appSettings.title);
+  await press(screen.getByRole('radio', { name: '°F' }));
+  expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
+  await tap(en.common.back);
+});
+
+it('recovers from a rendering error with the vehicle still there', async () => {
+  const broken = jest.spyOn(segmented, 'Segmented').mockImplementation(() => {
+    throw new Error('Cannot draw');
+  });
+  const [logError] = complaints;
+  logError.mockImplementation(() => {});
+  await tap(en.appSettings.title);
+  expectText(en.trouble.crashTitle);
+  // React logs what the boundary caught.
+  logError.mockClear();
+  broken.mockRestore();
+  await tap(en.common.retry);
+  expectIn('vehicle-row', /Van/);
+});
+
+it('deletes the vehicle, and on iOS asks the owner to forget the unit', async () => {
+  await press(screen.getByTestId('vehicle-row'));
+  await tap(en.vehicleSettings.title);
+  await tap(en.vehicleSettings.delete);
+  await tap(en.common.delete);
+  expectText(en.vehicles.emptyTitle);
+  const left = Platform.OS === 'ios' ? 1 : 0;
+  expect(screen.queryAllByText(/Forget This Device/)).toHaveLength(left);
+  expect(radio.bondedIds()).toHaveLength(left);
+});
