@@ -37,8 +37,11 @@ export function TokensScreen({ vehicle }: VehicleScreenProps): ReactElement {
   return (
     <Page header={<TitleBar title={t('tokens.title')} />} footer={button}>
       <GestureHandlerRootView>
-        {/* Hidden, not unmounted, so that the new token's row is all that is left to draw. */}
-        <View className={learnEndsAt ? 'hidden' : 'flex-1'}>
+        {/* Unseen but still laid out, so that the new token's row is all that is left to draw. */}
+        <View
+          aria-hidden={!!learnEndsAt}
+          className={`absolute inset-0 ${learnEndsAt ? 'pointer-events-none invisible' : ''}`}
+        >
           <TokenList vehicle={vehicle} onStep={flow.setStep} />
         </View>
         {learnEndsAt && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { COLORS } from '@/constants/theme';
@@ -18,6 +18,26 @@ import {
 const OPENINGS = FLAPS.map((flap) => FLAP_SHAPES[flap].path).join('');
 const LAMP = { fill: 'none', strokeWidth: 3, strokeLinecap: 'round' } as const;
 
+const CarBody = memo(function CarBody({ live }: { live: boolean }): ReactElement {
+  return (
+    <Svg {...CAR_BOX}>
+      <Path
+        d={WHEELS}
+        fill={COLORS.stale}
+        stroke={COLORS.stale}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <Path d={BODY} fill={COLORS[live ? 'navy' : 'mutedOnNavy']} />
+      <Path d={GLASS} fill={COLORS[live ? 'blueOnNavy' : 'line']} opacity={0.75} />
+      <Path d={ROOF} fill={COLORS[live ? 'navyLine' : 'silver']} />
+      <Path d={OPENINGS} fill={COLORS[live ? 'redTint' : 'white']} />
+      <Path d={HEADLIGHTS} stroke={COLORS[live ? 'gold' : 'line']} {...LAMP} />
+      <Path d={TAILLIGHTS} stroke={COLORS[live ? 'redOnNavy' : 'line']} {...LAMP} />
+    </Svg>
+  );
+});
+
 interface Props {
   open: readonly Flap[];
   live: boolean;
@@ -27,21 +47,7 @@ interface Props {
 export function CarDiagram({ open, live, description }: Props): ReactElement {
   return (
     <View accessible role="img" aria-label={description} style={CAR_BOX}>
-      <Svg {...CAR_BOX}>
-        <Path
-          d={WHEELS}
-          fill={COLORS.stale}
-          stroke={COLORS.stale}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-        <Path d={BODY} fill={COLORS[live ? 'navy' : 'mutedOnNavy']} />
-        <Path d={GLASS} fill={COLORS[live ? 'blueOnNavy' : 'line']} opacity={0.75} />
-        <Path d={ROOF} fill={COLORS[live ? 'navyLine' : 'silver']} />
-        <Path d={OPENINGS} fill={COLORS[live ? 'redTint' : 'white']} />
-        <Path d={HEADLIGHTS} stroke={COLORS[live ? 'gold' : 'line']} {...LAMP} />
-        <Path d={TAILLIGHTS} stroke={COLORS[live ? 'redOnNavy' : 'line']} {...LAMP} />
-      </Svg>
+      <CarBody live={live} />
       {FLAPS.map((flap) => (
         <CarFlap key={flap} flap={flap} open={open.includes(flap)} live={live} />
       ))}

@@ -11,10 +11,13 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'drawDistance' | 'onEnd
 
 /** Left on, the list would hold its place when a row is added above, and so hide that row. */
 const FOLLOW_CHANGES = { disabled: true };
+/** The list's default on a phone. In a browser it would draw twice as far before its first frame. */
+const DRAW_DISTANCE = 250;
 
 export function RowList<Item>({ items, keyOf, rowOf, header, ...list }: Props<Item>): ReactElement {
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       {...list}
       data={items}
       keyExtractor={keyOf}

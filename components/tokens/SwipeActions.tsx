@@ -1,44 +1,58 @@
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Swipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { IconDisc } from '../shared/IconDisc';
+
+/** A finger moves this far sideways before the row follows, so that the list can still scroll. */
+const SLACK = 10;
+/** A swipe counts from here, or from where a flick would be after `FLICK_S`. */
+const REACH = 40;
+const FLICK_S = 0.05;
+const RETURN = { duration: 200 };
 
 interface Props {
   onRename(): void;
   onRemove(): void;
   /** `dragged` tells a press from the end of a mouse drag, which a browser reports as one too. */
-  children(dragged: () => boolean): ReactElement;
+  children(dragged: boolean): ReactElement;
 }
 
-const behind = (disc: ReactElement) =>
-  function Behind(): ReactElement {
-    return <View className="w-20 items-center justify-center">{disc}</View>;
-  };
-const RENAME = behind(<IconDisc icon="pencil" tone="navy" />);
-const REMOVE = behind(<IconDisc icon="trash" tone="red" />);
-
-/** Swipe right to rename and left to remove. Either only opens its dialog. */
+/**
+ * Swipe right to rename and left to remove. Either only opens its dialog, so the row never rests
+ * open, and one gesture does the work of the library's much slower-mounting `Swipeable`.
+ */
 export function SwipeActions({ onRename, onRemove, children }: Props): ReactElement {
-  const row = useRef<SwipeableMethods>(null);
-  const dragging = useRef(false);
+  const [dragged, setDragged] = useState(false);
+  const offset = useSharedValue(0);
+  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const pan = Gesture.Pan()
+    .activeOffsetX([-SLACK, SLACK])
+    .onStart(() => scheduleOnRN(setDragged, true))
+    .onUpdate(({ translationX }) => offset.set(translationX))
+    .onEnd(({ translationX, velocityX }, released) => {
+      const reached = translationX + velocityX * FLICK_S;
+      // A flick back the other way calls the swipe off.
+      if (released && Math.abs(reached) > REACH && reached * translationX > 0) {
+        scheduleOnRN(reached > 0 ? onRename : onRemove);
+      }
+      offset.set(withTiming(0, RETURN, (home) => home && scheduleOnRN(setDragged, false)));
+    });
+
   return (
-    <Swipeable
-      ref={row}
-      renderLeftActions={RENAME}
-      renderRightActions={REMOVE}
-      onSwipeableOpenStartDrag={() => (dragging.current = true)}
-      onSwipeableClose={() => (dragging.current = false)}
-      onSwipeableOpen={(direction) => {
-        row.current?.close();
-        if (direction === SwipeDirection.RIGHT) onRename();
-        else onRemove();
-      }}
-    >
-      {/* eslint-disable-next-line react-hooks/refs -- the ref is read on a press, not in render */}
-      {children(() => dragging.current)}
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} className="overflow-hidden">
+        {dragged && (
+          <View className="absolute inset-0 flex-row items-center justify-between px-4">
+            <IconDisc icon="pencil" tone="navy" />
+            <IconDisc icon="trash" tone="red" />
+          </View>
+        )}
+        <Animated.View style={[follow, { pointerEvents: dragged ? 'box-only' : 'auto' }]}>
+          {children(dragged)}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }

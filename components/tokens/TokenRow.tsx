@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import type { Token } from '@/domain/tokens';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { TokenStep } from '@/hooks/useTokenFlow';
@@ -20,7 +21,7 @@ interface Props {
   onStep(step: TokenStep): void;
 }
 
-export const TokenRow = memo(function TokenRow({ vehicleId, token, onStep }: Props): ReactElement {
+function Row({ vehicleId, token, onStep }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { tokenSerial, slot, batteryOk, review } = token;
@@ -37,7 +38,7 @@ export const TokenRow = memo(function TokenRow({ vehicleId, token, onStep }: Pro
         <Card testID="token-row" className="gap-1 px-4 pb-2 pt-4">
           <Pressable
             role="button"
-            onPress={() => dragged() || onStep({ kind: 'details', tokenSerial })}
+            onPress={() => dragged || onStep({ kind: 'details', tokenSerial })}
             className="flex-row flex-wrap items-center gap-x-3 active:opacity-60"
           >
             <IconDisc icon="key" tone={review ? 'red' : near ? 'gold' : 'mist'} />
@@ -83,4 +84,11 @@ export const TokenRow = memo(function TokenRow({ vehicleId, token, onStep }: Pro
       )}
     </SwipeActions>
   );
-});
+}
+
+/** Each reading of the unit's list makes every token anew, so they are compared by value. */
+export const TokenRow = memo(
+  Row,
+  ({ token: before, ...was }, { token: after, ...now }) =>
+    shallowEqual(before, after) && shallowEqual(was, now),
+);
