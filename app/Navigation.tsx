@@ -14,6 +14,8 @@ import { VehiclesScreen } from './screens/VehiclesScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.page } };
+// On iOS 26 a swipe anywhere would go back, and so take a token row's swipe from it.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const LATER_SCREENS = (
   ['Pair', 'Dashboard', 'Battery', 'Tokens', 'Parking', 'VehicleSettings', 'AppSettings'] as const
 ).map((name) => <Stack.Screen key={name} name={name} component={deferred(name)} />);
@@ -41,7 +43,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Vehicles" component={VehiclesScreen} />
         {LATER_SCREENS}
       </Stack.Navigator>

@@ -12,5 +12,6 @@ export function Announced({ text, urgent, ...view }: Props): ReactElement {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
-  return <View aria-live={urgent ? 'assertive' : 'polite'} {...view} />;
+  // Android would flatten a view that is nothing but a live region, and then say nothing.
+  return <View collapsable={false} aria-live={urgent ? 'assertive' : 'polite'} {...view} />;
 }

@@ -5,7 +5,7 @@ import type { Vehicle } from '@/domain/vehicle';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useToast } from '@/hooks/useToast';
 import { selectTokenBook } from '@/store/selectors';
-import { removeToken } from '@/store/thunks/tokens';
+import { revokeToken } from '@/store/thunks/tokens';
 import { tokenName } from '@/utils/format';
 import { Banner } from '../shared/Banner';
 import { PinCard } from '../shared/PinCard';
@@ -25,7 +25,7 @@ export function RemoveCard({ vehicle, token, title, onClose }: Props): ReactElem
     selectTokenBook(state, vehicle.id).tokens.every((one) => one.tokenSerial === token.tokenSerial),
   );
   const remove = async (pin: string): Promise<void> => {
-    await dispatch(removeToken(vehicle.id, token, pin));
+    await dispatch(revokeToken(vehicle.id, token, pin));
     onClose();
     toast.done(t('tokens.removed', { name: tokenName(token) }));
   };

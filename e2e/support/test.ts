@@ -5,6 +5,7 @@ import { DemoApp } from './DemoApp';
 /** Every test also fails on an uncaught error, and on any request that leaves the page's origin. */
 export const test = base.extend<{ app: DemoApp }, { url: string }>({
   url: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, provide) => {
       const { url, server } = await serve(process.env.WEB_BUILD ?? 'dist/web', 0);
       await provide(url);

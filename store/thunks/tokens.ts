@@ -90,7 +90,7 @@ export function cancelLearning(): Thunk {
 }
 
 /** Always on a typed PIN, never the saved one. */
-export function removeToken(
+export function revokeToken(
   vehicleId: string,
   token: UnitToken,
   pin: string,
@@ -99,6 +99,6 @@ export function removeToken(
     vehicleId,
     { removingSerial: token.tokenSerial },
     pin,
-    (commands, authority) => commands.removeToken(token, authority),
+    (commands, authority) => commands.revokeToken(token, authority),
   );
 }

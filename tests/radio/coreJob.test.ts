@@ -38,7 +38,7 @@ test.each([
   const removed = { slot: 1, tokenSerial: 'A1B2C3D4', batteryOk: true };
   const kept = { slot: 2, tokenSerial: '0BADCAFE', batteryOk: true };
   await phone.lists([removed, kept]);
-  await phone.commands().removeToken(removed, { pin });
+  await phone.commands().revokeToken(removed, { pin });
   await phone.lists([kept]);
 
   air.breakLinks();
@@ -53,7 +53,7 @@ test.each([
   unit = await startUnit();
   await phone.shows({ unitState: 'alarm', trunk: true, batteryV: 11.5 });
   await phone.lists([kept]);
-  await phone.commands().removeToken(kept, { pin });
+  await phone.commands().revokeToken(kept, { pin });
   await phone.lists([]);
   await unit.type('status', 'Phone keys: 1');
 

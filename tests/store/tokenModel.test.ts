@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { addToken, cancelLearning, removeToken } from '@/store/thunks/tokens';
+import { addToken, cancelLearning, revokeToken } from '@/store/thunks/tokens';
 import { lose, miss } from '../support/standIns';
 import { A, asListed, B, tokenRig } from './tokenRig';
 
@@ -20,7 +20,7 @@ const STEPS = {
     const token = pick(book().tokens, choice);
     if (!token) return;
     model.asked.push(`remove ${token.tokenSerial}`);
-    return begin(removeToken(id, token, '1234'));
+    return begin(revokeToken(id, token, '1234'));
   },
   present: ({ unit }, model) => unit.tokens.present(model.newSerial('C')),
   presentKnown({ unit }, _, choice) {

@@ -1,5 +1,5 @@
 import { tokenChanged } from '@/store/slices/tokenBooks';
-import { addToken, removeToken } from '@/store/thunks/tokens';
+import { addToken, revokeToken } from '@/store/thunks/tokens';
 import { insteadOf, lose, miss } from '../support/standIns';
 import { A, B, C, EIGHT, tokenRig } from './tokenRig';
 
@@ -187,7 +187,7 @@ describe('a slot reused by another serial', () => {
     lose(unit, ({ kind }) => kind === 'tokenList' || kind === 'status', 4);
     unit.tokens.remove(A);
     unit.tokens.enrol(B);
-    expect((await begin(removeToken(id, stale, '1234'))).ended).toBe('noSuchToken');
+    expect((await begin(revokeToken(id, stale, '1234'))).ended).toBe('noSuchToken');
     await expectSettled([]);
     expect([reviews(), vanished()]).toEqual([{ [B]: 'foreign' }, [A]]);
   });

@@ -1,4 +1,4 @@
-import { addToken, removeToken } from '@/store/thunks/tokens';
+import { addToken, revokeToken } from '@/store/thunks/tokens';
 import { pairedPhone } from '../support/FakePhone';
 import { tokenSerial } from '../support/standIns';
 
@@ -32,7 +32,7 @@ export async function tokenRig(tokens = [A]) {
     add: (pin = '1234') => begin(addToken(id, pin)),
     remove: (serial, pin = '1234') =>
       begin(
-        removeToken(
+        revokeToken(
           id,
           book().tokens.find((token) => token.tokenSerial === serial),
           pin,

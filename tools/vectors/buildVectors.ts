@@ -10,7 +10,7 @@ import {
   NONCE_BYTES,
   PROTOCOL_VERSION,
   SEALED_CODE,
-  type Message,
+  type WireMessage,
 } from '@/unit/protocol/messages';
 import { PacketJoiner } from '@/unit/protocol/packets';
 import { Connection } from '@/unit/session/Connection';
@@ -81,7 +81,7 @@ function sampleVectors(): object {
   const frames = MESSAGE_KINDS.flatMap((kind) => {
     const [from, ...bodies] = SAMPLES[kind];
     return bodies.map((body) => {
-      const message = { kind, ...body } as Message;
+      const message = { kind, ...body } as WireMessage;
       const mustSeal = encodeMessage(message)[0]! > SEALED_CODE;
       const codec = mustSeal ? sealing[from] : new FrameCodec(from);
       return frameVector(from, message, codec.encode(message));

@@ -1,4 +1,4 @@
-import type { Message, MessageKind } from '@/unit/protocol/messages';
+import type { WireMessage, MessageKind } from '@/unit/protocol/messages';
 
 export type Sender = 'phone' | 'unit';
 
@@ -7,7 +7,7 @@ export function counting(first: number, length: number): Uint8Array {
   return Uint8Array.from({ length }, (_, index) => first + index);
 }
 
-const parked: Omit<Message<'status'>, 'kind'> = {
+const parked: Omit<WireMessage<'status'>, 'kind'> = {
   unitState: 'armed',
   alarmEpisode: 2,
   openFlaps: ['trunk'],
@@ -25,7 +25,7 @@ const noReadings = { ignitionAgeSeconds: null, cabinTempC: null, batteryV: null,
 const identity = { version: 1, serial: '5A1000000001', firmware: '1.12.3' };
 
 /** Every kind, every named value and every flap. They show layouts, and make no conversation. */
-export const SAMPLES: { [Kind in MessageKind]: [Sender, ...Omit<Message<Kind>, 'kind'>[]] } = {
+export const SAMPLES: { [Kind in MessageKind]: [Sender, ...Omit<WireMessage<Kind>, 'kind'>[]] } = {
   hello: ['phone', { version: 1, keyId: counting(0xa0, 3), nonce: counting(0x10, 12) }],
   welcome: ['unit', { nonce: counting(0x20, 12) }],
   pinStart: ['phone', { version: 1, seq: 7, share: counting(0x04, 65) }],

@@ -1,19 +1,19 @@
 import { FrameCodec } from '@/unit/protocol/FrameCodec';
 import { SMALLEST_MTU } from '@/unit/protocol/gatt';
 import { deriveSessionKeys, type SessionKeys } from '@/unit/protocol/keys';
-import { encodeMessage, type Message } from '@/unit/protocol/messages';
+import { encodeMessage, type WireMessage } from '@/unit/protocol/messages';
 import { splitIntoPackets } from '@/unit/protocol/packets';
 import type { Sender } from './samples';
 
 export interface FrameVector {
   from: Sender;
-  message: Message;
+  message: WireMessage;
   content: Uint8Array;
   frame: Uint8Array;
   packets: Uint8Array[];
 }
 
-export function frameVector(from: Sender, message: Message, frame: Uint8Array): FrameVector {
+export function frameVector(from: Sender, message: WireMessage, frame: Uint8Array): FrameVector {
   const packets = splitIntoPackets(frame, SMALLEST_MTU);
   return { from, message, content: encodeMessage(message), frame, packets };
 }

@@ -3,7 +3,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { appendChecksum, stripChecksum } from './checksum';
 import { uint } from './fields';
 import type { SessionKeys } from './keys';
-import { decodeMessage, encodeMessage, SEALED_CODE, type Message } from './messages';
+import { decodeMessage, encodeMessage, SEALED_CODE, type WireMessage } from './messages';
 
 const COUNTER = uint(4);
 const HEADER_BYTES = 1 + COUNTER.size;
@@ -33,7 +33,7 @@ export class FrameCodec {
     this.keys = keys;
   }
 
-  encode(message: Message): Uint8Array {
+  encode(message: WireMessage): Uint8Array {
     const content = encodeMessage(message);
     if (!this.keys) return appendChecksum(content);
     const header = new Uint8Array(HEADER_BYTES);
@@ -44,7 +44,7 @@ export class FrameCodec {
   }
 
   /** Null for a bad frame: damaged, unknown, replayed, forged, or unsealed when it may not be. */
-  decode(frame: Uint8Array): Message | null {
+  decode(frame: Uint8Array): WireMessage | null {
     const content = stripChecksum(frame);
     if (!content) return null;
     if (!this.keys) return content[0]! < SEALED_CODE ? decodeMessage(content) : null;

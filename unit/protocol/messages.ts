@@ -117,7 +117,7 @@ const LAYOUTS = {
 } as const;
 
 export type MessageKind = keyof typeof LAYOUTS;
-export type Message<Kind extends MessageKind = MessageKind> = {
+export type WireMessage<Kind extends MessageKind = MessageKind> = {
   [K in Kind]: { kind: K } & ValueOf<(typeof LAYOUTS)[K][1]>;
 }[Kind];
 
@@ -126,7 +126,7 @@ const KIND_BY_CODE = new Map<number | undefined, MessageKind>(
   MESSAGE_KINDS.map((kind) => [LAYOUTS[kind][0], kind]),
 );
 
-export function encodeMessage(message: Message): Uint8Array {
+export function encodeMessage(message: WireMessage): Uint8Array {
   const [code, body]: readonly [number, Field<object>] = LAYOUTS[message.kind];
   const content = new Uint8Array(1 + body.size);
   content[0] = code;
@@ -135,9 +135,11 @@ export function encodeMessage(message: Message): Uint8Array {
 }
 
 /** Null for an unknown kind or a wrong length. */
-export function decodeMessage(content: Uint8Array): Message | null {
+export function decodeMessage(content: Uint8Array): WireMessage | null {
   const kind = KIND_BY_CODE.get(content[0]);
   if (!kind) return null;
   const body = LAYOUTS[kind][1];
-  return content.length === 1 + body.size ? ({ kind, ...body.read(content, 1) } as Message) : null;
+  return content.length === 1 + body.size
+    ? ({ kind, ...body.read(content, 1) } as WireMessage)
+    : null;
 }

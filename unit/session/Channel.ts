@@ -3,7 +3,7 @@ import { FaultError, type Fault } from '@/domain/faults';
 import { Timer, type Cancel } from '../Clock';
 import { Listeners } from '../Listeners';
 import { FrameCodec } from '../protocol/FrameCodec';
-import type { Message } from '../protocol/messages';
+import type { WireMessage } from '../protocol/messages';
 import type { SessionParts } from './types';
 
 const BAD_FRAME_LIMIT = 5;
@@ -12,7 +12,10 @@ const BAD_FRAME_LIMIT = 5;
  * Looks at each message that arrives for a request. It returns the answer, throws a refusal, or
  * returns undefined to go on waiting, for `allow` milliseconds from now if it calls that.
  */
-export type Matcher<Answer> = (message: Message, allow: (ms: number) => void) => Answer | undefined;
+export type Matcher<Answer> = (
+  message: WireMessage,
+  allow: (ms: number) => void,
+) => Answer | undefined;
 
 /** Messages over one link, from connecting to closing. It is never reopened. */
 export class Channel {
@@ -56,13 +59,13 @@ export class Channel {
   }
 
   /** Never rejects: a write that fails closes the channel. */
-  async send(message: Message): Promise<void> {
+  async send(message: WireMessage): Promise<void> {
     if (this.closedBy) return;
     await this.parts.link.sendFrame(this.codec.encode(message)).catch(() => this.close('linkLost'));
   }
 
   /** Sends once, never again. The wait for the answer starts when the write has gone out. */
-  request<Answer>(message: Message, match: Matcher<Answer>): Promise<Answer> {
+  request<Answer>(message: WireMessage, match: Matcher<Answer>): Promise<Answer> {
     return new Promise((resolve, reject) => {
       this.throwIfClosed();
       const deadline = new Timer(this.parts.clock);

@@ -3,7 +3,7 @@ import { FaultError, faultOf } from '@/domain/faults';
 import { findToken, type LearnOutcome, type UnitToken } from '@/domain/tokens';
 import { valetRefusal } from '@/domain/valet';
 import type { Listeners } from '../Listeners';
-import type { Message } from '../protocol/messages';
+import type { WireMessage } from '../protocol/messages';
 import type { Channel } from './Channel';
 import { provePin } from './handshakes';
 import type { Report } from './types';
@@ -20,7 +20,7 @@ export interface LearnResult {
 }
 
 /** True for the unit's acceptance of command `seq`. Throws its refusal. */
-function accepts(message: Message, seq: number): boolean {
+function accepts(message: WireMessage, seq: number): boolean {
   if (message.kind !== 'ack' || message.seq !== seq) return false;
   if (message.result !== 'accepted') throw new FaultError(message.result);
   return true;
@@ -30,7 +30,7 @@ function accepts(message: Message, seq: number): boolean {
 export class Commands {
   private busy = false;
   private learnWanted = false;
-  private status: Message<'status'> | null = null;
+  private status: WireMessage<'status'> | null = null;
 
   constructor(
     private readonly channel: Channel,
@@ -64,7 +64,7 @@ export class Commands {
     });
   }
 
-  removeToken({ slot, tokenSerial }: UnitToken, authority: Authority): Promise<void> {
+  revokeToken({ slot, tokenSerial }: UnitToken, authority: Authority): Promise<void> {
     return this.alone(async () => {
       await this.authorize(authority);
       await this.sendAndAwaitReport(
@@ -121,8 +121,8 @@ export class Commands {
 
   /** The unit's report completes a command, with or without the ack. An ack alone does not. */
   private async sendAndAwaitReport(
-    command: Message<'valet' | 'tokenRemove'>,
-    isReport: (message: Message) => boolean,
+    command: WireMessage<'valet' | 'tokenRemove'>,
+    isReport: (message: WireMessage) => boolean,
   ): Promise<void> {
     await this.channel.request(command, (message, allow) => {
       if (accepts(message, command.seq)) allow(ANSWER_MS);

@@ -3,7 +3,7 @@ import { FaultError } from '@/domain/faults';
 import { Timer } from '../Clock';
 import { Listeners } from '../Listeners';
 import { derivePhoneKey } from '../protocol/keys';
-import { PROTOCOL_VERSION, type Message } from '../protocol/messages';
+import { PROTOCOL_VERSION, type WireMessage } from '../protocol/messages';
 import { Channel } from './Channel';
 import { Commands } from './Commands';
 import { greet, provePin } from './handshakes';
@@ -17,9 +17,9 @@ export class Connection {
   readonly reports = new Listeners<Report>();
   /** The latest of each. The connection is Connected once it has a status. */
   status: StatusReport | null = null;
-  tokenList: Message<'tokenList'> | null = null;
+  tokenList: WireMessage<'tokenList'> | null = null;
 
-  private identity: Message<'identity'> | null = null;
+  private identity: WireMessage<'identity'> | null = null;
   private silentSince = 0;
   private listOwed = false;
   private readonly silence: Timer;
@@ -79,7 +79,7 @@ export class Connection {
     this.silence.start(SILENCE_MS, () => this.channel.close('noResponse'));
   }
 
-  private receive(message: Message): void {
+  private receive(message: WireMessage): void {
     // Frames that queued up during a suspend are old, however fresh their delivery.
     if (this.dropIfStale()) return;
     if (message.kind === 'identity') {
@@ -94,7 +94,7 @@ export class Connection {
     }
   }
 
-  private receiveStatus(status: Message<'status'>, identity: Message<'identity'>): void {
+  private receiveStatus(status: WireMessage<'status'>, identity: WireMessage<'identity'>): void {
     this.expectStatus();
     const list = this.tokenList?.revision === status.tokenRevision ? this.tokenList.tokens : null;
     const nearby = list?.filter(({ slot }) => status.nearbySlots.includes(slot));

@@ -3,10 +3,10 @@ import { LONGEST_LOCKOUT_MS, SECOND_MS } from '@/constants/timings';
 import { FaultError } from '@/domain/faults';
 import { sleep } from '../Clock';
 import { deriveKeyId, deriveSessionKeys } from '../protocol/keys';
-import { NONCE_BYTES, PROTOCOL_VERSION, type Message } from '../protocol/messages';
+import { NONCE_BYTES, PROTOCOL_VERSION, type WireMessage } from '../protocol/messages';
 import type { Channel } from './Channel';
 
-function refusal({ reason, triesLeft, waitSeconds }: Message<'authFail'>): FaultError {
+function refusal({ reason, triesLeft, waitSeconds }: WireMessage<'authFail'>): FaultError {
   const waitMs = Math.min(waitSeconds * SECOND_MS, LONGEST_LOCKOUT_MS);
   return new FaultError(reason, { triesLeft, waitMs });
 }
@@ -18,7 +18,7 @@ export async function greet(
   isDone: () => boolean,
 ): Promise<void> {
   const nonce = channel.parts.randomBytes(NONCE_BYTES);
-  const hello: Message = {
+  const hello: WireMessage = {
     kind: 'hello',
     version: PROTOCOL_VERSION,
     keyId: deriveKeyId(key),

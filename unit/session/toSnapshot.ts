@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@/constants/timings';
-import type { Message } from '../protocol/messages';
+import type { WireMessage } from '../protocol/messages';
 import type { StatusReport } from './types';
 
 type Snapshot = StatusReport['snapshot'];
@@ -8,7 +8,7 @@ type Snapshot = StatusReport['snapshot'];
 const WOBBLE_MS = 3 * SECOND_MS;
 
 function ignitionChangedAt(
-  status: Message<'status'>,
+  status: WireMessage<'status'>,
   now: number,
   previous: Snapshot | undefined,
 ): string | null {
@@ -20,7 +20,7 @@ function ignitionChangedAt(
 }
 
 export function toSnapshot(
-  status: Message<'status'>,
+  status: WireMessage<'status'>,
   firmware: string,
   now: number,
   previous: Snapshot | undefined,

@@ -2,7 +2,7 @@ import { HOUR_MS, SILENCE_MS } from '@/constants/timings';
 import { FaultError } from '@/domain/faults';
 import { FLAPS, UNIT_STATES } from '@/domain/status';
 import { cancelPairing, pairVehicle } from '@/store/thunks/pairing';
-import { addToken, cancelLearning, removeToken } from '@/store/thunks/tokens';
+import { addToken, cancelLearning, revokeToken } from '@/store/thunks/tokens';
 import { setValet } from '@/store/thunks/valet';
 import { deviceIdOf } from '@/unit/standIn/StandInLink';
 import { PACKET_FAULTS } from './Air';
@@ -120,7 +120,7 @@ export const STEPS = {
       const token = world.dice.pick(world.phone.state.tokenBooks[id].tokens);
       if (!token) return;
       const message = { kind: 'tokenRemove', slot: token.slot, tokenSerial: token.tokenSerial };
-      command(world, message, (pin) => removeToken(id, token, pin));
+      command(world, message, (pin) => revokeToken(id, token, pin));
     },
   ],
   'pairings repeated': [

@@ -6,7 +6,7 @@ import { watchVehicle } from '@/store/thunks/connection';
 import { pairVehicle } from '@/store/thunks/pairing';
 import * as parking from '@/store/thunks/parking';
 import { forgetPin } from '@/store/thunks/runCommand';
-import { addToken, removeToken } from '@/store/thunks/tokens';
+import { addToken, revokeToken } from '@/store/thunks/tokens';
 import { setValet } from '@/store/thunks/valet';
 import { deleteVehicle, savePin } from '@/store/thunks/vehicles';
 import { deviceIdOf } from '@/unit/standIn/StandInLink';
@@ -36,7 +36,7 @@ export const OPERATIONS = {
   'delete another vehicle': does(deleteVehicle(CAR)),
   'enter a wrong PIN': does(setValet(VAN, true, '0000')),
   'switch valet on': { ...does(setValet(VAN, true, null)), catchesUp: true },
-  'remove a token': does(removeToken(VAN, { slot: 1, tokenSerial: OWN, batteryOk: true }, '1234')),
+  'remove a token': does(revokeToken(VAN, { slot: 1, tokenSerial: OWN, batteryOk: true }, '1234')),
   'save the PIN': { prepare: (phone) => phone.run(forgetPin(VAN)), ...does(savePin(VAN, '1234')) },
   'add a token': {
     act(phone) {
