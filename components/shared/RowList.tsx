@@ -1,8 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-interface Props<Item> extends Pick<FlashListProps<Item>, 'drawDistance' | 'onEndReached'> {
+interface Props<Item> extends Pick<
+  FlashListProps<Item>,
+  'drawDistance' | 'overrideProps' | 'onEndReached'
+> {
   items: readonly Item[];
   keyOf(item: Item): string;
   rowOf(item: Item): ReactElement;
@@ -11,13 +14,14 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'drawDistance' | 'onEnd
 
 /** Left on, the list would hold its place when a row is added above, and so hide that row. */
 const FOLLOW_CHANGES = { disabled: true };
-/** The list's default on a phone. In a browser it would draw twice as far before its first frame. */
 const DRAW_DISTANCE = 250;
 
 export function RowList<Item>({ items, keyOf, rowOf, header, ...list }: Props<Item>): ReactElement {
+  // Rows that are off the screen wait until after the first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
       {...list}
       data={items}
       keyExtractor={keyOf}

@@ -20,7 +20,7 @@ export type Matcher<Answer> = (
 /** Messages over one link, from connecting to closing. It is never reopened. */
 export class Channel {
   readonly codec = new FrameCodec('phone');
-  readonly messages = new Listeners<Message>();
+  readonly messages = new Listeners<WireMessage>();
   readonly closing = new Listeners<Fault>();
   private closedBy: Fault | null = null;
   private subscriptions: Cancel[] = [];
