@@ -2,10 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-interface Props<Item> extends Pick<
-  FlashListProps<Item>,
-  'drawDistance' | 'overrideProps' | 'onEndReached'
-> {
+interface Props<Item> extends Pick<FlashListProps<Item>, 'drawDistance' | 'onEndReached'> {
   items: readonly Item[];
   keyOf(item: Item): string;
   rowOf(item: Item): ReactElement;

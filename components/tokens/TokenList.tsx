@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TOKEN_SLOTS } from '@/domain/tokens';
 import type { Vehicle } from '@/domain/vehicle';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { TokenStep } from '@/hooks/useTokenFlow';
@@ -17,7 +16,6 @@ import { VanishedBanner } from './VanishedBanner';
 
 /** Far enough for all eight rows, so that a screen reader can reach each one. */
 const DRAW_DISTANCE = 2000;
-const IN_ONE_PASS = { initialDrawBatchSize: TOKEN_SLOTS };
 
 interface Props {
   vehicle: Vehicle;
@@ -51,7 +49,6 @@ export function TokenList({ vehicle, onStep }: Props): ReactElement {
       keyOf={({ tokenSerial }) => tokenSerial}
       rowOf={(token) => <TokenRow vehicleId={vehicle.id} token={token} onStep={onStep} />}
       drawDistance={DRAW_DISTANCE}
-      overrideProps={IN_ONE_PASS}
       header={
         <>
           <VanishedBanner vehicleId={vehicle.id} />
