@@ -66,3 +66,8 @@ export function isRefusal(fault: Fault): boolean {
 export function needsOwner(fault: Fault): boolean {
   return ['keyRefused', 'unsupportedVersion', 'bondLost', 'pairingCancelled'].includes(fault);
 }
+
+/** The unit would not take the PIN, which counts towards the lockout and is shown at the field. */
+export function isPinRefusal(error: unknown): error is FaultError {
+  return ['wrongPin', 'lockedOut'].includes(faultOf(error));
+}

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FaultError, faultOf, type Fault } from '@/domain/faults';
+import { faultOf, isPinRefusal, type Fault, type FaultError } from '@/domain/faults';
 import { lockedUntilFor, type PinPurpose } from '@/domain/lockout';
 import { formatSpan } from '@/utils/format';
 import { useAppSelector } from './useAppStore';
@@ -54,8 +54,7 @@ export function usePinEntry(field: FieldBinding, deviceId: string, purpose: PinP
         await attempt();
         return null;
       } catch (error) {
-        const aboutPin = ['wrongPin', 'lockedOut'].includes(faultOf(error));
-        if (!(aboutPin && error instanceof FaultError)) return faultOf(error);
+        if (!isPinRefusal(error)) return faultOf(error);
         field.onChangeText('');
         setRefusal(error);
         return null;

@@ -19,7 +19,7 @@ export function GoldBackdrop({ children, footer }: Props): ReactElement {
   const raised = { boxShadow: SHADOWS.raised };
   return (
     <View className="flex-1 bg-gold" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <View testID="decoration" className="absolute inset-0 overflow-hidden">
+      <View className="absolute inset-0 overflow-hidden">
         <View className="absolute -right-24 -top-24 h-96 w-96 rounded-full bg-white/20" />
         <View className="absolute -bottom-32 -left-24 h-96 w-96 rounded-full bg-navy/5" />
       </View>

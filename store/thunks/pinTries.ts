@@ -1,4 +1,4 @@
-import { FaultError } from '@/domain/faults';
+import { FaultError, isPinRefusal } from '@/domain/faults';
 import { lockedUntilFor, waitLeftMs, type PinPurpose } from '@/domain/lockout';
 import { pinRefused } from '../slices/lockouts';
 import type { Thunk } from '../types';
@@ -15,7 +15,7 @@ export function tryPin<Result>(
     try {
       return await attempt();
     } catch (error) {
-      if (error instanceof FaultError && ['wrongPin', 'lockedOut'].includes(error.fault)) {
+      if (isPinRefusal(error)) {
         const wrong = error.fault === 'wrongPin';
         const announcedWaitMs = error.verdict?.waitMs ?? 0;
         dispatch(pinRefused({ deviceId, purpose, wrong, announcedWaitMs, now: clock.now() }));
