@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { COLORS } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { deviceChanged } from '@/store/slices/device';
@@ -24,25 +24,20 @@ const ToastHost = deferred('ToastHost');
 export function Navigation(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<Routes>();
-  const [ready, setReady] = useState(false);
   const vehicleId = useAppSelector((state) => state.device.requestedVehicleId);
 
+  // The navigator below has mounted by the time that this runs.
   useEffect(() => {
-    if (!ready || !vehicleId) return;
+    if (!vehicleId) return;
     navigation.reset({
       index: 1,
       routes: [{ name: 'Vehicles' }, { name: 'Dashboard', params: { vehicleId } }],
     });
     dispatch(deviceChanged({ requestedVehicleId: null }));
-  }, [ready, vehicleId, navigation, dispatch]);
+  }, [vehicleId, navigation, dispatch]);
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={THEME}
-      documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
-    >
+    <NavigationContainer ref={navigation} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Vehicles" component={VehiclesScreen} />
         {LATER_SCREENS}

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { getLocales } from 'expo-localization';
 import { systemClock } from '@/unit/Clock';
+import { languages } from './languages';
 import type { Services } from './services';
 import { onVisibility } from './visibility';
 
@@ -15,7 +15,7 @@ export function createCommonServices(): CommonServices {
     rows: AsyncStorage,
     randomBytes: (length) => getRandomValues(new Uint8Array(length)),
     newId: randomUUID,
-    languages: getLocales().flatMap((locale) => locale.languageCode ?? []),
+    languages,
     // A phone with no vibration motor rejects, and the change shows on screen anyway.
     confirmByTouch: () => void notificationAsync(NotificationFeedbackType.Success).catch(() => {}),
     onVisibility,

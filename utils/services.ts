@@ -55,7 +55,7 @@ export interface Services {
   randomBytes(length: number): Uint8Array;
   newId(): string;
   /** The phone's languages, best first, as codes such as `es`. */
-  languages: readonly string[];
+  languages(): readonly string[];
   /** The haptic for a change that the unit has confirmed. */
   confirmByTouch(): void;
   /** Reports at once whether the app is on screen, then each change. */

@@ -61,7 +61,7 @@ export class Persistence {
 
   async load(): Promise<void> {
     const { rows, languages } = this.services;
-    const loaded = await readRows(rows, firstSettings(languages)).catch(
+    const loaded = await readRows(rows, () => firstSettings(languages())).catch(
       () => 'unreadable' as const,
     );
     if (typeof loaded === 'string') return this.store.dispatch(deviceChanged({ startup: loaded }));

@@ -15,7 +15,7 @@ export interface Loaded {
 /** Reads everything and changes nothing. */
 export async function readRows(
   rows: RowStorage,
-  firstSettings: AppSettings,
+  firstSettings: () => AppSettings,
 ): Promise<Loaded | 'newerFormat'> {
   const keys = (await rows.getAllKeys()).filter((key) => parseKey(key)?.setAside === false);
   const values = new Map<string, unknown>();
@@ -42,7 +42,7 @@ export async function readRows(
     return [table, Object.fromEntries(entries)];
   });
   const saved = {
-    settings: values.get('settings') ?? firstSettings,
+    settings: values.get('settings') ?? firstSettings(),
     lockouts: values.get('lockouts') ?? {},
     ...Object.fromEntries(tables),
   } as SavedState;

@@ -37,7 +37,7 @@ it("gives fresh random bytes and ids, and the phone's languages", () => {
   expect(randomBytes(32)).toHaveLength(32);
   expect(randomBytes(32)).not.toEqual(randomBytes(32));
   expect(newId()).toMatch(/^[\da-f-]{36}$/);
-  expect(languages).toEqual(['en']);
+  expect(languages()).toEqual(['en']);
 });
 
 it("opens the app's page in the system's settings", () => {

@@ -113,7 +113,7 @@ export class FakePhone {
       },
       randomBytes: this.randomBytes,
       newId: () => `vehicle-${++this.ids}`,
-      languages: this.languages,
+      languages: () => this.languages,
       confirmByTouch: () => this.haptics++,
       onVisibility: (listener) => (listener(true), this.visibility.add(listener)),
     });
