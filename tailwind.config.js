@@ -8,9 +8,19 @@ const halfSteps = Array.from({ length: 193 }, (_, index) => index / 2);
 const spacing = Object.fromEntries(halfSteps.map((step) => [step, `${step * 4}px`]));
 const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
 
+// Used or not, these set some fifty variables on every element, which slows each screen's styling.
+// React Native brings its own reset, so it needs no `preflight`.
+const UNUSED_PLUGINS =
+  `preflight textOpacity backgroundOpacity borderOpacity borderSpacing transform
+  touchAction scrollSnapType gradientColorStops fontVariantNumeric boxShadow ringWidth filter
+  backdropFilter contain`.split(/\s+/);
+
 module.exports = {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // The shared parts take a colour by name, and make its class from that.
+  safelist: Object.keys(theme.COLORS).flatMap((name) => [`text-${name}`, `bg-${name}`]),
+  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: { ...theme.COLORS, transparent: 'transparent' },
     spacing,

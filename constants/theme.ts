@@ -53,6 +53,7 @@ export const FONTS = {
   strong: 'Roboto-Bold',
   heavy: 'Roboto-Black',
   display: 'Roboto-BlackItalic',
+  icons: 'Icons',
 } as const;
 
 export const RADII = { badge: 8, control: 20, card: 24, dialog: 32, hero: 40 } as const;

@@ -46,7 +46,15 @@ export function findToken<T extends UnitToken>(tokens: T[], serial: string): T |
   return tokens.find(hasSerial(serial));
 }
 
-/** Makes the book equal to the unit's list. With no book yet, the list is the baseline. */
+function unlessSame(before: Token[], after: Token[]): Token[] {
+  const same = before.length === after.length && after.every((token, at) => token === before[at]);
+  return same ? before : after;
+}
+
+/**
+ * Makes the book equal to the unit's list. With no book yet, the list is the baseline.
+ * What has not changed stays the same object, so that it is not drawn again.
+ */
 export function reconcile(book: TokenBook | undefined, list: UnitToken[], now: string): TokenBook {
   const before = book ?? EMPTY_BOOK;
   const isGone = (token: Token): boolean => !findToken(list, token.tokenSerial);
@@ -59,7 +67,10 @@ export function reconcile(book: TokenBook | undefined, list: UnitToken[], now: s
 
   const tokens = list.map((reported): Token => {
     const known = findToken(before.tokens, reported.tokenSerial);
-    if (known) return { ...known, ...reported };
+    if (known) {
+      const same = known.slot === reported.slot && known.batteryOk === reported.batteryOk;
+      return same ? known : { ...known, ...reported };
+    }
     return {
       ...reported,
       label: findToken(before.vanished, reported.tokenSerial)?.label ?? '',
@@ -68,10 +79,11 @@ export function reconcile(book: TokenBook | undefined, list: UnitToken[], now: s
     };
   });
   const lost = before.tokens.filter((token) => token.tokenSerial !== before.removingSerial);
+  const vanished = [...before.vanished, ...lost].filter(isGone).slice(0, VANISHED_LIMIT);
   return {
     ...before,
-    tokens,
-    vanished: [...before.vanished, ...lost].filter(isGone).slice(0, VANISHED_LIMIT),
+    tokens: unlessSame(before.tokens, tokens),
+    vanished: unlessSame(before.vanished, vanished),
     adding: before.adding && unexplained.length === 0,
     addedSerial: null,
   };

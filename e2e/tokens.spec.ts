@@ -7,12 +7,11 @@ const LAST_TOKEN = /This is the last token/;
 const FOREIGN = 'Not added from this phone. Keep it only if you know whose it is.';
 const NEW_TOKEN = 'A new token can start this vehicle';
 
-async function swipe(app, distance) {
-  const { x, y, width } = await app.id('token-row').first().boundingBox();
-  const from = x + width / 2 - distance / 2;
-  await app.page.mouse.move(from, y + 30);
+async function swipe(app, distance, start = app.id('token-row').first()) {
+  const { x, y, width, height } = await start.boundingBox();
+  await app.page.mouse.move(x + width / 2, y + height / 2);
   await app.page.mouse.down();
-  await app.page.mouse.move(from + distance, y + 30, { steps: 12 });
+  await app.page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 12 });
   await app.page.mouse.up();
 }
 
@@ -120,18 +119,29 @@ test('removing names the token, needs the right PIN and warns on the last', asyn
 
 test('a swipe to the right renames', async ({ app }) => {
   await app.openTokens([FIRST]);
-  await swipe(app, 200);
+  await swipe(app, 150);
   await app.nameToken('Spare');
   await expect(app.id('token-row')).toContainText('Spare');
 });
 
 test('a swipe to the left asks to remove', async ({ app }) => {
   await app.openTokens([FIRST]);
-  await swipe(app, -200);
+  await swipe(app, -150);
   await app.sees('Remove “Token 1”?');
   await app.enterPin();
   await app.sees('No tokens registered');
 });
+
+for (const name of ['Rename Token 1', 'Keep']) {
+  test(`a swipe that starts on ${name} does not press it`, async ({ app, page }) => {
+    await app.openTokens([]);
+    await app.unit('enrolToken', [FIRST]);
+    await swipe(app, -150, page.getByRole('button', { name, exact: true }));
+    await app.sees('Remove “Token 1”?');
+    await app.tap('Cancel');
+    await app.sees(FOREIGN);
+  });
+}
 
 test('a reused slot inherits neither the name nor the removal', async ({ app }) => {
   await app.openTokens([FIRST]);
@@ -150,7 +160,7 @@ test('nearness and a low battery show live, the battery on the tile too', async 
   await app.openTokens([FIRST, SECOND]);
   await app.unit('setToken', [FIRST, { near: true }]);
   await app.unit('setToken', [SECOND, { batteryOk: false }]);
-  await expect(app.id('token-row')).toHaveText([/Near.*Battery OK/, /Not near.*Battery low/]);
+  await expect(app.id('token-row')).toHaveText([/Battery OK.Near/, /Not near.*Battery low/]);
   await app.unit('setToken', [FIRST, { near: false }]);
   await expect(app.text('Not near')).toHaveCount(2);
   await app.tap('Back');

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Token } from '@/domain/tokens';
 import type { Vehicle } from '@/domain/vehicle';
@@ -40,7 +40,10 @@ export function useTokenFlow(vehicle: Vehicle): TokenFlow {
 
   const add = async (pin: string | null): Promise<void> => {
     const { outcome, tokenSerial } = await dispatch(addToken(vehicle.id, pin));
-    setStep(outcome === 'added' && tokenSerial ? { kind: 'name', tokenSerial } : null);
+    // The new row is drawn first, and the offer to name it follows.
+    startTransition(() =>
+      setStep(outcome === 'added' && tokenSerial ? { kind: 'name', tokenSerial } : null),
+    );
     if (outcome !== 'added' && outcome !== 'cancelled')
       toast.problem(t(`tokens.outcome.${outcome}`));
   };

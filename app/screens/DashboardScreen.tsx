@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { BatteryCard } from '@/components/battery/BatteryCard';
 import { ConnectionTrouble } from '@/components/dashboard/ConnectionTrouble';
 import { FlapsCard } from '@/components/dashboard/FlapsCard';
 import { ParkingTile } from '@/components/dashboard/ParkingTile';
+import { RevealNewState } from '@/components/dashboard/RevealNewState';
 import { StatusCard } from '@/components/dashboard/StatusCard';
 import { TokensTile } from '@/components/dashboard/TokensTile';
 import { ValetBanner } from '@/components/dashboard/ValetBanner';
@@ -14,7 +15,6 @@ import { Page } from '@/components/shared/Page';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Scroller } from '@/components/shared/Scroller';
 import { TitleBar } from '@/components/shared/TitleBar';
-import { useAppSelector } from '@/hooks/useAppStore';
 import { useWatchVehicle } from '@/hooks/useWatchVehicle';
 import type { VehicleRoute, VehicleScreenProps } from '../routes';
 
@@ -22,8 +22,7 @@ export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): Re
   const { t } = useTranslation();
   const vehicleId = vehicle.id;
   useWatchVehicle(vehicleId);
-  // A new state, an alarm above all, must not arrive scrolled out of sight.
-  const unitState = useAppSelector((state) => state.snapshots[vehicleId]?.unitState);
+  const scroll = useRef<ScrollView>(null);
   const opener = (route: VehicleRoute) => (): void => navigation.navigate(route, { vehicleId });
   const gear = (
     <RoundButton
@@ -36,7 +35,7 @@ export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): Re
   return (
     <Page header={<TitleBar title={vehicle.name} right={gear} />}>
       <ValetBanner vehicleId={vehicleId} />
-      <Scroller topic={unitState}>
+      <Scroller ref={scroll}>
         <StatusCard vehicle={vehicle} />
         <ConnectionTrouble vehicle={vehicle} />
         <VehicleBanners vehicleId={vehicleId} onCheckTokens={opener('Tokens')} />
@@ -48,6 +47,7 @@ export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): Re
           <ParkingTile vehicleId={vehicleId} onPress={opener('Parking')} />
         </View>
       </Scroller>
+      <RevealNewState vehicleId={vehicleId} scroll={scroll} />
     </Page>
   );
 }

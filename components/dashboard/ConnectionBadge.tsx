@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPhase } from '@/store/selectors';
@@ -11,7 +11,11 @@ const LOOKS = {
   disconnected: { tone: 'grey', icon: 'close' },
 } as const;
 
-export function ConnectionBadge({ vehicleId }: { vehicleId: string }): ReactElement {
+export const ConnectionBadge = memo(function ConnectionBadge({
+  vehicleId,
+}: {
+  vehicleId: string;
+}): ReactElement {
   const { t } = useTranslation();
   const phase = useAppSelector((state) => selectPhase(state, vehicleId));
   const text = t(`connection.${phase}`);
@@ -20,4 +24,4 @@ export function ConnectionBadge({ vehicleId }: { vehicleId: string }): ReactElem
       <Badge testID="connection" text={text} {...LOOKS[phase]} />
     </Announced>
   );
-}
+});

@@ -36,8 +36,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       aria-busy={busy}
       disabled={busy || disabled}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${size} ${disabled ? 'opacity-40' : ''}`}
-      style={{ backgroundColor: COLORS[ground] }}
+      className={`flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 bg-${ground} ${size} ${disabled ? 'opacity-40' : ''}`}
     >
       {busy && <ActivityIndicator aria-hidden color={COLORS[ink]} />}
       {icon && !busy && <Glyph name={icon} color={ink} size={compact ? 16 : 20} />}

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { COLORS, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
 
 const VARIANTS = {
   headline: 'font-display text-headline tracking-tight',
@@ -20,17 +20,13 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'navy',
   className = '',
   ...text
 }: Props): ReactElement {
   return (
-    <Text
-      {...text}
-      className={`max-w-full ${VARIANTS[variant]} ${className}`}
-      style={{ color: COLORS[color] }}
-    />
+    <Text {...text} className={`max-w-full text-${color} ${VARIANTS[variant]} ${className}`} />
   );
-}
+});

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { COLORS, TONES, type Tone } from '@/constants/theme';
+import { TONES, type Tone } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 
@@ -11,17 +11,14 @@ interface Props {
   testID?: string;
 }
 
-export function Badge({ text, tone, icon, testID }: Props): ReactElement {
+export const Badge = memo(function Badge({ text, tone, icon, testID }: Props): ReactElement {
   const { ink, ground } = TONES[tone];
   return (
-    <View
-      className="max-w-full flex-row items-center gap-1 rounded-badge px-2 py-1"
-      style={{ backgroundColor: COLORS[ground] }}
-    >
+    <View className={`max-w-full flex-row items-center gap-1 rounded-badge px-2 py-1 bg-${ground}`}>
       {icon && <Glyph name={icon} size={13} color={ink} />}
       <AppText variant="badge" color={ink} className="shrink" testID={testID}>
         {text}
       </AppText>
     </View>
   );
-}
+});

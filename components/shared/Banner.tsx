@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { COLORS, TONES, type Tone } from '@/constants/theme';
+import { TONES, type Tone } from '@/constants/theme';
 import { ActionButton } from './ActionButton';
 import { Announced } from './Announced';
 import { AppText } from './AppText';
@@ -20,8 +20,7 @@ export function Banner({ text, icon, tone, action, testID }: Props): ReactElemen
     <Announced
       text={text}
       testID={testID}
-      className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-control px-4 py-1.5"
-      style={{ backgroundColor: COLORS[ground] }}
+      className={`flex-row flex-wrap items-center justify-end gap-x-3 rounded-control px-4 py-1.5 bg-${ground}`}
     >
       <View className="grow basis-40 flex-row items-center gap-3 py-1.5">
         <Glyph name={icon} color={ink} />

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Text, type TextStyle } from 'react-native';
 import icons from '@/assets/fonts/icons.json';
-import { COLORS, type ColorName } from '@/constants/theme';
-import { ICON_FONT } from '@/utils/fonts';
+import type { ColorName } from '@/constants/theme';
 
 export type GlyphName = keyof typeof icons;
 
@@ -10,25 +9,29 @@ interface Props {
   name: GlyphName;
   size?: number;
   color?: ColorName;
+  className?: string;
+  style?: TextStyle;
 }
 
 /**
  * Always decoration: the text beside it, or its button's name, carries the meaning.
  * It is plain text because the icon library's component checks for its font on every mount.
  */
-export function Glyph({ name, size = 20, color = 'navy' }: Props): ReactElement {
+export const Glyph = memo(function Glyph({
+  name,
+  size = 20,
+  color = 'navy',
+  className = '',
+  style,
+}: Props): ReactElement {
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={{
-        fontFamily: ICON_FONT.name,
-        fontSize: size,
-        color: COLORS[color],
-        userSelect: 'none',
-      }}
+      className={`select-none font-icons text-${color} ${className}`}
+      style={{ fontSize: size, ...style }}
     >
       {String.fromCodePoint(icons[name])}
     </Text>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, useWindowDimensions } from 'react-native';
 import { COLORS, HERO_SIZE, type ColorName } from '@/constants/theme';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** A giant italic figure on one line. It is large already, so it fits its room and does not scale. */
-export function HeroText({
+export const HeroText = memo(function HeroText({
   children,
   color,
   margin,
@@ -40,4 +40,4 @@ export function HeroText({
       {children}
     </Text>
   );
-}
+});

@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { COLORS, SHADOWS, TONES, type Tone } from '@/constants/theme';
+import { memo, type ReactElement } from 'react';
+import { SHADOWS, TONES, type Tone } from '@/constants/theme';
 import { Glyph, type GlyphName } from './Glyph';
 
 interface Props {
@@ -11,20 +10,27 @@ interface Props {
   tile?: boolean;
 }
 
-export function IconDisc({ icon, tone, size = 48, tile }: Props): ReactElement {
+/** The icon's own box is the disc, and its line height centres it: a list draws dozens of these. */
+export const IconDisc = memo(function IconDisc({
+  icon,
+  tone,
+  size = 48,
+  tile,
+}: Props): ReactElement {
   const { ink, ground } = TONES[tone];
   return (
-    <View
-      className="items-center justify-center"
+    <Glyph
+      name={icon}
+      color={ink}
+      size={Math.round(size * 0.48)}
+      className={`text-center bg-${ground}`}
       style={{
         width: size,
         height: size,
+        lineHeight: size,
         borderRadius: size / (tile ? 3 : 2),
-        backgroundColor: COLORS[ground],
         boxShadow: ground === 'white' ? SHADOWS.card : undefined,
       }}
-    >
-      <Glyph name={icon} color={ink} size={Math.round(size * 0.48)} />
-    </View>
+    />
   );
-}
+});

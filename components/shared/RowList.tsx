@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'drawDistance' | 'onEndReached'> {
@@ -16,14 +16,22 @@ const DRAW_DISTANCE = 250;
 export function RowList<Item>({ items, keyOf, rowOf, header, ...list }: Props<Item>): ReactElement {
   // Rows that are off the screen wait until after the first frame.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => <View className="column pb-3">{rowOf(item)}</View>,
+    [rowOf],
+  );
+  const head = useMemo(
+    () => (header ? <View className="column gap-3 py-3">{header}</View> : null),
+    [header],
+  );
   return (
     <FlashList
       drawDistance={drawDistance}
       {...list}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View className="column pb-3">{rowOf(item)}</View>}
-      ListHeaderComponent={header ? <View className="column gap-3 py-3">{header}</View> : null}
+      renderItem={renderItem}
+      ListHeaderComponent={head}
       maintainVisibleContentPosition={FOLLOW_CHANGES}
     />
   );

@@ -1,10 +1,11 @@
 import {
   createContext,
   useCallback,
-  useEffect,
+  useImperativeHandle,
   useRef,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -17,24 +18,16 @@ export const FocusedField = createContext<(field: View | null) => void>(() => {}
 interface Props {
   children: ReactNode;
   className?: string;
-  /** It goes back to the top whenever this changes. */
-  topic?: string;
+  ref?: Ref<ScrollView | null>;
 }
 
 /** Scrolls whatever overflows, and keeps the focused field in view when the keyboard opens. */
-export function Scroller({
-  children,
-  topic,
-  className = 'column gap-3 py-3',
-}: Props): ReactElement {
+export function Scroller({ children, ref, className = 'column gap-3 py-3' }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const field = useRef<View | null>(null);
   const window = useRef({ top: 0, height: 0 });
-
-  useEffect(() => {
-    if (topic) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [topic]);
+  useImperativeHandle(ref, () => scroll.current!, []);
 
   const reveal = useCallback(() => {
     if (!content.current) return;

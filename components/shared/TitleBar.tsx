@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ interface Props {
   right?: ReactNode;
 }
 
-export function TitleBar({ title, right }: Props): ReactElement {
+export const TitleBar = memo(function TitleBar({ title, right }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -30,4 +30,4 @@ export function TitleBar({ title, right }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});

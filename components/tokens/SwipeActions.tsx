@@ -15,8 +15,8 @@ const RETURN = { duration: 200 };
 interface Props {
   onRename(): void;
   onRemove(): void;
-  /** `dragged` tells a press from the end of a mouse drag, which a browser reports as one too. */
-  children(dragged: boolean): ReactElement;
+  /** A browser reports the end of a mouse drag as a press too, so every press goes through `onTap`. */
+  children(onTap: (action: () => void) => () => void): ReactElement;
 }
 
 /**
@@ -42,7 +42,7 @@ export function SwipeActions({ onRename, onRemove, children }: Props): ReactElem
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} className="overflow-hidden">
+      <View collapsable={false}>
         {dragged && (
           <View className="absolute inset-0 flex-row items-center justify-between px-4">
             <IconDisc icon="pencil" tone="navy" />
@@ -50,7 +50,7 @@ export function SwipeActions({ onRename, onRemove, children }: Props): ReactElem
           </View>
         )}
         <Animated.View style={[follow, { pointerEvents: dragged ? 'box-only' : 'auto' }]}>
-          {children(dragged)}
+          {children((action) => () => dragged || action())}
         </Animated.View>
       </View>
     </GestureDetector>

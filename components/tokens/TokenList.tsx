@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Token } from '@/domain/tokens';
 import type { Vehicle } from '@/domain/vehicle';
 import { useAppSelector } from '@/hooks/useAppStore';
 import type { TokenStep } from '@/hooks/useTokenFlow';
@@ -22,10 +23,14 @@ interface Props {
   onStep(step: TokenStep): void;
 }
 
-export function TokenList({ vehicle, onStep }: Props): ReactElement {
+export const TokenList = memo(function TokenList({ vehicle, onStep }: Props): ReactElement {
   const { t } = useTranslation();
   const tokens = useTokenList(vehicle.id);
   const away = useAppSelector((state) => selectPhase(state, vehicle.id) === 'disconnected');
+  const rowOf = useCallback(
+    (token: Token) => <TokenRow vehicleId={vehicle.id} token={token} onStep={onStep} />,
+    [vehicle.id, onStep],
+  );
 
   if (!tokens) {
     return (
@@ -47,7 +52,7 @@ export function TokenList({ vehicle, onStep }: Props): ReactElement {
     <RowList
       items={tokens}
       keyOf={({ tokenSerial }) => tokenSerial}
-      rowOf={(token) => <TokenRow vehicleId={vehicle.id} token={token} onStep={onStep} />}
+      rowOf={rowOf}
       drawDistance={DRAW_DISTANCE}
       header={
         <>
@@ -60,4 +65,4 @@ export function TokenList({ vehicle, onStep }: Props): ReactElement {
       }
     />
   );
-}
+});

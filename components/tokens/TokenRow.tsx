@@ -1,7 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import type { Token } from '@/domain/tokens';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { TokenStep } from '@/hooks/useTokenFlow';
@@ -21,7 +20,7 @@ interface Props {
   onStep(step: TokenStep): void;
 }
 
-function Row({ vehicleId, token, onStep }: Props): ReactElement {
+export function TokenRow({ vehicleId, token, onStep }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { tokenSerial, slot, batteryOk, review } = token;
@@ -34,61 +33,54 @@ function Row({ vehicleId, token, onStep }: Props): ReactElement {
 
   return (
     <SwipeActions onRename={rename} onRemove={remove}>
-      {(dragged) => (
-        <Card testID="token-row" className="gap-1 px-4 pb-2 pt-4">
+      {(onTap) => (
+        <Card testID="token-row" className="flex-row flex-wrap items-center justify-end p-3">
           <Pressable
             role="button"
-            onPress={() => dragged || onStep({ kind: 'details', tokenSerial })}
-            className="flex-row flex-wrap items-center gap-x-3 active:opacity-60"
+            onPress={onTap(() => onStep({ kind: 'details', tokenSerial }))}
+            className="grow basis-[9.5rem] flex-row items-center gap-3 active:opacity-60"
           >
-            <IconDisc icon="key" tone={review ? 'red' : near ? 'gold' : 'mist'} />
-            <View className="min-w-[5rem] flex-1">
-              <AppText variant="title">{name}</AppText>
-              <AppText variant="small" color="muted">
-                {t('tokens.slot', { slot })}
+            <IconDisc icon="key" tone={review ? 'red' : near ? 'gold' : 'mist'} size={44} />
+            <View className="flex-1 items-start">
+              <AppText variant="value">{name}</AppText>
+              <AppText variant="small" color="muted" className="mb-1">
+                {t(batteryOk ? 'tokens.slotBatteryOk' : 'tokens.slot', { slot })}
               </AppText>
+              <Badge
+                icon={near ? 'radio' : undefined}
+                tone={near ? 'green' : 'grey'}
+                text={t(near ? 'tokens.near' : 'tokens.notNear')}
+              />
+              {!batteryOk && (
+                <View className="mt-1 max-w-full">
+                  <Badge icon="battery-dead" tone="red" text={t('tokens.batteryLow')} />
+                </View>
+              )}
             </View>
-            <Badge
-              icon={near ? 'radio' : undefined}
-              tone={near ? 'green' : 'grey'}
-              text={t(near ? 'tokens.near' : 'tokens.notNear')}
-            />
           </Pressable>
+          <RoundButton
+            icon="pencil"
+            name={t('tokens.renameOne', { name })}
+            onPress={onTap(rename)}
+          />
+          <RoundButton
+            icon="trash"
+            tone="red"
+            name={t('tokens.removeOne', { name })}
+            onPress={onTap(remove)}
+          />
           {review && (
-            <View className="mt-2">
+            <View className="mt-3 w-full">
               <Banner
                 tone="red"
                 icon="warning"
                 text={t(`tokens.review.${review}`)}
-                action={{ text: t('tokens.keep'), onPress: keep }}
+                action={{ text: t('tokens.keep'), onPress: onTap(keep) }}
               />
             </View>
           )}
-          <View className="flex-row items-center gap-1">
-            <View className="flex-1 items-start">
-              <Badge
-                icon={batteryOk ? 'battery-full' : 'battery-dead'}
-                tone={batteryOk ? 'grey' : 'red'}
-                text={t(batteryOk ? 'tokens.batteryOk' : 'tokens.batteryLow')}
-              />
-            </View>
-            <RoundButton icon="pencil" name={t('tokens.renameOne', { name })} onPress={rename} />
-            <RoundButton
-              icon="trash"
-              tone="red"
-              name={t('tokens.removeOne', { name })}
-              onPress={remove}
-            />
-          </View>
         </Card>
       )}
     </SwipeActions>
   );
 }
-
-/** Each reading of the unit's list makes every token anew, so they are compared by value. */
-export const TokenRow = memo(
-  Row,
-  ({ token: before, ...was }, { token: after, ...now }) =>
-    shallowEqual(before, after) && shallowEqual(was, now),
-);

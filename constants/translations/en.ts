@@ -210,7 +210,7 @@ export const en = {
     nearHelp: 'Lost one? Bring the others to the vehicle. The one that is not near is missing.',
     near: 'Near',
     notNear: 'Not near',
-    batteryOk: 'Battery OK',
+    slotBatteryOk: 'Slot {{slot}} · Battery OK',
     batteryLow: 'Battery low',
     emptyTitle: 'No tokens registered',
     emptyText: 'A token is a key to this vehicle. Have one at hand to add it.',

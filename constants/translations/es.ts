@@ -217,7 +217,7 @@ export const es: Translation = {
       '¿Has perdido uno? Acerca los demás al vehículo. El que no esté cerca es el que falta.',
     near: 'Cerca',
     notNear: 'Lejos',
-    batteryOk: 'Pila bien',
+    slotBatteryOk: 'Posición {{slot}} · Pila bien',
     batteryLow: 'Pila baja',
     emptyTitle: 'No hay llaveros registrados',
     emptyText: 'Un llavero es una llave de este vehículo. Ten uno a mano para añadirlo.',

@@ -4,6 +4,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Platform } from 'react-native';
+import icons from '@/assets/fonts/icons.json';
 import * as segmented from '@/components/shared/Segmented';
 import { COLORS, FONTS } from '@/constants/theme';
 import { en } from '@/constants/translations/en';
@@ -49,7 +50,13 @@ it('opens on onboarding, styled, before any prompt', () => {
   expect(screen.getByText(en.onboarding.headline)).toHaveStyle({
     fontFamily: FONTS.display,
     fontSize: 28,
-    color: COLORS.navy,
+    color: COLORS.navy.toLowerCase(),
+  });
+  const icon = screen.getByText(String.fromCodePoint(icons.bluetooth), { hidden: true });
+  expect(icon).toHaveStyle({
+    fontFamily: FONTS.icons,
+    textAlign: 'center',
+    backgroundColor: COLORS.goldTint.toLowerCase(),
   });
   expect(hideSplash).toHaveBeenCalled();
   expect(system.prompts).toEqual([]);
@@ -161,6 +168,17 @@ it('recovers from a rendering error with the vehicle still there', async () => {
   broken.mockRestore();
   await tap(en.common.retry);
   expectIn('vehicle-row', /Van/);
+});
+
+it('opens the Dashboard from a notification that was tapped before the screens were up', async () => {
+  system.granted.delete('notifications');
+  await happen(() => system.setAppState('background'));
+  await happen(() => system.setAppState('active'));
+  expectText('Permission Notifications required');
+  await happen(() => notifee.tap(notifee.posted[0]));
+  await tap(en.permissions.askAgain);
+  expectIn('unit-state', en.states.disarmed);
+  await tap(en.common.back);
 });
 
 it('deletes the vehicle, and on iOS asks the owner to forget the unit', async () => {

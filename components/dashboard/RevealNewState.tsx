@@ -1,0 +1,18 @@
+import { useEffect, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
+import { useAppSelector } from '@/hooks/useAppStore';
+
+interface Props {
+  vehicleId: string;
+  scroll: RefObject<ScrollView | null>;
+}
+
+/**
+ * A new state, an alarm above all, must not arrive scrolled out of sight. It is a component, not a
+ * hook, so that the whole screen does not render with each state.
+ */
+export function RevealNewState({ vehicleId, scroll }: Props): null {
+  const unitState = useAppSelector((state) => state.snapshots[vehicleId]?.unitState);
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [unitState, scroll]);
+  return null;
+}
