@@ -143,6 +143,18 @@ for (const name of ['Rename Token 1', 'Keep']) {
   });
 }
 
+test('a new token and a flagged one are scrolled into view', async ({ app }) => {
+  await app.openTokens(SERIALS.slice(0, 6));
+  await app.startLearning();
+  await app.unit('presentToken', [SERIALS[6]]);
+  await app.tap('Not now');
+  await expect(app.id('token-row').filter({ hasText: 'Token 7' })).toBeInViewport({ ratio: 1 });
+  await app.tap('Back');
+  await app.unit('enrolToken', [SERIALS[7]]);
+  await app.tap('Check');
+  await expect(app.text(FOREIGN)).toBeInViewport({ ratio: 1 });
+});
+
 test('a reused slot inherits neither the name nor the removal', async ({ app }) => {
   await app.openTokens([FIRST]);
   await app.tap('Rename Token 1');

@@ -20,7 +20,7 @@ export function TokensScreen({ vehicle }: VehicleScreenProps): ReactElement {
   useWatchVehicle(vehicle.id);
   const live = useAppSelector((state) => selectIsLive(state, vehicle.id));
   const flow = useTokenFlow(vehicle);
-  const { learnEndsAt } = flow;
+  const { learnEndsAt, step } = flow;
 
   const button = learnEndsAt ? (
     <ActionButton key="cancel" look="quiet" text={t('common.cancel')} onPress={flow.cancel} />
@@ -42,7 +42,11 @@ export function TokensScreen({ vehicle }: VehicleScreenProps): ReactElement {
           aria-hidden={!!learnEndsAt}
           className={`absolute inset-0 ${learnEndsAt ? 'pointer-events-none invisible' : ''}`}
         >
-          <TokenList vehicle={vehicle} onStep={flow.setStep} />
+          <TokenList
+            vehicle={vehicle}
+            newSerial={step?.kind === 'name' ? step.tokenSerial : undefined}
+            onStep={flow.setStep}
+          />
         </View>
         {learnEndsAt && (
           <Scroller className="column justify-center">

@@ -1,5 +1,13 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 interface Props<Item> extends Pick<FlashListProps<Item>, 'drawDistance' | 'onEndReached'> {
@@ -7,15 +15,24 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'drawDistance' | 'onEnd
   keyOf(item: Item): string;
   rowOf(item: Item): ReactElement;
   header?: ReactNode;
+  /** The index of a row to scroll into view. */
+  reveal?: number;
 }
 
 /** Left on, the list would hold its place when a row is added above, and so hide that row. */
 const FOLLOW_CHANGES = { disabled: true };
 const DRAW_DISTANCE = 250;
+/** By default the first screenful is laid out two rows at a time. */
+const BATCHES = { initialDrawBatchSize: 8 };
 
-export function RowList<Item>({ items, keyOf, rowOf, header, ...list }: Props<Item>): ReactElement {
+export function RowList<Item>(props: Props<Item>): ReactElement {
+  const { items, keyOf, rowOf, header, reveal = -1, ...list } = props;
+  const ref = useRef<FlashListRef<Item>>(null);
   // Rows that are off the screen wait until after the first frame.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const drawn = useDeferredValue(true, false);
+  useEffect(() => {
+    if (drawn && reveal >= 0) void ref.current?.scrollToIndex({ index: reveal, viewPosition: 1 });
+  }, [drawn, reveal]);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => <View className="column pb-3">{rowOf(item)}</View>,
     [rowOf],
@@ -26,7 +43,9 @@ export function RowList<Item>({ items, keyOf, rowOf, header, ...list }: Props<It
   );
   return (
     <FlashList
-      drawDistance={drawDistance}
+      ref={ref}
+      drawDistance={drawn ? DRAW_DISTANCE : 0}
+      overrideProps={BATCHES}
       {...list}
       data={items}
       keyExtractor={keyOf}

@@ -41,18 +41,18 @@ export function SwipeActions({ onRename, onRemove, children }: Props): ReactElem
     });
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false}>
-        {dragged && (
-          <View className="absolute inset-0 flex-row items-center justify-between px-4">
-            <IconDisc icon="pencil" tone="navy" />
-            <IconDisc icon="trash" tone="red" />
-          </View>
-        )}
+    <>
+      {dragged && (
+        <View className="absolute inset-0 flex-row items-center justify-between px-10 pb-3">
+          <IconDisc icon="pencil" tone="navy" />
+          <IconDisc icon="trash" tone="red" />
+        </View>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[follow, { pointerEvents: dragged ? 'box-only' : 'auto' }]}>
           {children((action) => () => dragged || action())}
         </Animated.View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </>
   );
 }

@@ -20,10 +20,16 @@ const DRAW_DISTANCE = 2000;
 
 interface Props {
   vehicle: Vehicle;
+  /** The token that has just been added. */
+  newSerial?: string;
   onStep(step: TokenStep): void;
 }
 
-export const TokenList = memo(function TokenList({ vehicle, onStep }: Props): ReactElement {
+export const TokenList = memo(function TokenList({
+  vehicle,
+  newSerial,
+  onStep,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const tokens = useTokenList(vehicle.id);
   const away = useAppSelector((state) => selectPhase(state, vehicle.id) === 'disconnected');
@@ -53,6 +59,9 @@ export const TokenList = memo(function TokenList({ vehicle, onStep }: Props): Re
       items={tokens}
       keyOf={({ tokenSerial }) => tokenSerial}
       rowOf={rowOf}
+      reveal={tokens.findIndex((token) =>
+        newSerial ? token.tokenSerial === newSerial : token.review,
+      )}
       drawDistance={DRAW_DISTANCE}
       header={
         <>
