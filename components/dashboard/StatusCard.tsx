@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { COLORS, SHADOWS, type ColorName } from '@/constants/theme';
+import { SHADOWS, type ColorName } from '@/constants/theme';
 import { isAlert } from '@/domain/status';
 import type { Vehicle } from '@/domain/vehicle';
 import { useSnapshot } from '@/hooks/useSnapshot';
@@ -38,8 +38,8 @@ export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   return (
     <View
       testID="status-card"
-      className="gap-3 rounded-hero px-6 py-5"
-      style={{ backgroundColor: COLORS[live ? look.card : 'stale'], boxShadow: SHADOWS.raised }}
+      className={`gap-3 rounded-hero px-6 py-5 bg-${live ? look.card : 'stale'}`}
+      style={{ boxShadow: SHADOWS.raised }}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {status && !live ? (

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Text, useWindowDimensions } from 'react-native';
-import { COLORS, HERO_SIZE, type ColorName } from '@/constants/theme';
+import { HERO_SIZE, type ColorName } from '@/constants/theme';
 
 /** The average width of a character in the display font, as a share of its size. */
 const CHARACTER_WIDTH = 0.58;
@@ -29,9 +29,8 @@ export const HeroText = memo(function HeroText({
       testID={testID}
       allowFontScaling={false}
       // The padding keeps Android from cutting off the last letter's slant.
-      className="pr-1 font-display tracking-tight"
+      className={`pr-1 font-display tracking-tight text-${color}`}
       style={{
-        color: COLORS[color],
         fontSize,
         lineHeight: size * 1.2,
         fontVariant: ['tabular-nums'],

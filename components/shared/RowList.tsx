@@ -1,10 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
-  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -29,7 +29,7 @@ export function RowList<Item>(props: Props<Item>): ReactElement {
   const { items, keyOf, rowOf, header, reveal = -1, ...list } = props;
   const ref = useRef<FlashListRef<Item>>(null);
   // Rows that are off the screen wait until after the first frame.
-  const drawn = useDeferredValue(true, false);
+  const [drawn, setDrawn] = useState(false);
   useEffect(() => {
     if (drawn && reveal >= 0) void ref.current?.scrollToIndex({ index: reveal, viewPosition: 1 });
   }, [drawn, reveal]);
@@ -44,6 +44,7 @@ export function RowList<Item>(props: Props<Item>): ReactElement {
   return (
     <FlashList
       ref={ref}
+      onLoad={() => setDrawn(true)}
       drawDistance={drawn ? DRAW_DISTANCE : 0}
       overrideProps={BATCHES}
       {...list}

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isAlert } from '@/domain/status';
+import { isAlert, type UnitState } from '@/domain/status';
 import type { Vehicle } from '@/domain/vehicle';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { useToday } from '@/hooks/useTicking';
@@ -18,13 +18,32 @@ interface Props {
   onPress(): void;
 }
 
+interface LastKnown {
+  unitState: UnitState;
+  seenAt: string | null;
+  live: boolean;
+}
+
 export function VehicleRow({ vehicle, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
-  const today = useToday();
-  const last = useSnapshot(vehicle.id, ({ unitState, receivedAt }, live) => ({
+  const latest = useSnapshot(vehicle.id, ({ vehicleId, unitState, receivedAt }, live) => ({
+    vehicleId,
     unitState,
     seenAt: live ? null : receivedAt,
   }));
+  // The row is mostly under the Dashboard, which draws a change first. A row that the list has
+  // recycled for another vehicle cannot wait.
+  const deferred = useDeferredValue(latest);
+  const last = deferred?.vehicleId === vehicle.id ? deferred : latest;
+  return <RowFace {...{ vehicle, onPress, last }} />;
+}
+
+const RowFace = memo(function RowFace({
+  vehicle,
+  onPress,
+  last,
+}: Props & { last: LastKnown | null }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
   const state = last?.unitState ?? 'unknown';
   const { icon, tone } = STATE_LOOKS[state];
   const seen = last?.seenAt
@@ -52,4 +71,4 @@ export function VehicleRow({ vehicle, onPress }: Props): ReactElement {
       <Glyph name="chevron-forward" color="muted" />
     </Card>
   );
-}
+});
