@@ -1,5 +1,5 @@
 import { p256 } from '@noble/curves/nist.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Point } from '@/unit/protocol/p256';
 
 it("has the parameters of the library's own P-256", () => {
