@@ -24,12 +24,6 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: '<rootDir>/tests/support/native/resolver.js',
-  moduleNameMapper: {
-    ...shared.moduleNameMapper,
-    // Metro takes the source too. In the compiled copy, Babel does not find the worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-  },
   setupFiles: ['<rootDir>/tests/support/native/setUp.ts'],
   // A name such as bonds.android.test.ts runs on that system only.
   testMatch: [`<rootDir>/tests/phone/**/+([^.])?(.${platform}).test.{ts,tsx}`],

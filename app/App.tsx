@@ -2,6 +2,7 @@ import '../global.css';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -32,14 +33,16 @@ export default function App(): ReactElement | null {
 
   return (
     <Provider store={store}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="dark" />
-        <Frame>
-          <RecoveryBoundary>
-            <Gate onFirstScreen={hide} />
-          </RecoveryBoundary>
-        </Frame>
-      </SafeAreaProvider>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="dark" />
+          <Frame>
+            <RecoveryBoundary>
+              <Gate onFirstScreen={hide} />
+            </RecoveryBoundary>
+          </Frame>
+        </SafeAreaProvider>
+      </I18nextProvider>
     </Provider>
   );
 }

@@ -1,6 +1,5 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import type { demoTranslations } from '@/constants/translations/demo';
 import { en } from '@/constants/translations/en';
 import { es } from '@/constants/translations/es';
@@ -13,7 +12,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, es: { translation: es } },
   lng: 'en',
   initAsync: false,

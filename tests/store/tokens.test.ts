@@ -40,6 +40,16 @@ test('a token enrolled while connected is flagged at once', async () => {
   expect(reviews()[B]).toBe('foreign');
 });
 
+test('a reading of the list replaces only the tokens that have changed', async () => {
+  const { unit, clock, book } = await tokenRig([A, B]);
+  const before = book();
+  unit.tokens.update(B, { batteryOk: false });
+  await clock.advance();
+  expect(book().tokens[1].batteryOk).toBe(false);
+  expect(book().tokens[0]).toBe(before.tokens[0]);
+  expect(book().vanished).toBe(before.vanished);
+});
+
 test('a vanished token is reported once', async () => {
   const { phone, id, unit, vanished, whileAway, restart } = await tokenRig([A, B]);
   await whileAway(() => unit.tokens.remove(A));
