@@ -17,6 +17,7 @@ import type { AlertService, NamedVehicle } from './services';
 import { isVisible, onVisibility } from './visibility';
 
 const isAndroid = Platform.OS === 'android';
+const ALARM_CHANNEL = 'alarms';
 
 /** The icon is written by plugins/withWatchService.js. */
 const androidBasics = { smallIcon: 'ic_shield', pressAction: { id: 'default' } };
@@ -36,16 +37,26 @@ export function createAlerts(): AlertService {
   const service = isAndroid ? new WatchService() : null;
   return {
     raise,
-    // iOS needs nothing: its Bluetooth background mode wakes the app for each packet.
-    keepWatch: async (vehicle) => service?.watch(vehicle),
+    async keepWatch(vehicle) {
+      // iOS needs no service: its Bluetooth background mode wakes the app for each packet.
+      await service?.watch(vehicle);
+      if (vehicle) await requireDelivery();
+    },
     onOpen: (listener) => taps.add(listener),
   };
+}
+
+/** The system drops a notification that the user has switched off, and reports no error. */
+async function requireDelivery(): Promise<void> {
+  if (!(await notificationGrant.isGranted()) || (await notifee.isChannelBlocked(ALARM_CHANNEL))) {
+    throw new Error('Alarm notifications are switched off.');
+  }
 }
 
 async function raise(vehicle: NamedVehicle, state: AlertState): Promise<void> {
   // A channel's sound and importance are fixed once it exists; only its name can change.
   const channelId = await notifee.createChannel({
-    id: 'alarms',
+    id: ALARM_CHANNEL,
     name: i18n.t('alerts.alarmChannel'),
     importance: AndroidImportance.HIGH,
     sound: 'default',

@@ -38,7 +38,10 @@ export interface NamedVehicle {
 export interface AlertService {
   /** Raises one audible notification. */
   raise(vehicle: NamedVehicle, state: AlertState): Promise<void>;
-  /** Keeps the app running while it is connected to this vehicle; null lets it sleep again. */
+  /**
+   * Keeps the app running while it is connected to this vehicle; null lets it sleep again.
+   * It also rejects when the user has switched alerts off.
+   */
   keepWatch(vehicle: NamedVehicle | null): Promise<void>;
   /** Reports a tap on a notification, including the one that launched the app. */
   onOpen(listener: (vehicleId: string) => void): Cancel;

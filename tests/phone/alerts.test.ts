@@ -86,7 +86,8 @@ describe('a tap', () => {
 
 if (!android) {
   it('keeps watch with no notification', async () => {
-    const { alerts, notifee } = newPhone();
+    const { alerts, notifee, system } = newPhone();
+    system.granted.add('notifications');
     await alerts.keepWatch(van);
     expect([notifee.posted, notifee.service]).toEqual([[], null]);
   });

@@ -6,6 +6,7 @@ const van = { id: 'van', name: 'Van' };
 let alerts, notifee, system, settle;
 beforeEach(() => {
   ({ alerts, notifee, system, settle } = newPhone());
+  system.granted.add('notifications');
 });
 
 it('runs as a quiet connectedDevice service that names and opens the vehicle', async () => {
@@ -77,4 +78,14 @@ it('reports a refused start, and tries again on the next return to the screen', 
   system.setAppState('active');
   await settle();
   expect(notifee.service).not.toBeNull();
+});
+
+it.each([
+  ['all notifications', () => system.granted.delete('notifications')],
+  ['the Alarms channel', () => notifee.channels.set('alarms', { importance: 0 })],
+])('says so when the user has switched off %s, and still keeps the link', async (_, switchOff) => {
+  switchOff();
+  await expect(alerts.keepWatch(van)).rejects.toThrow('switched off');
+  expect(notifee.service).not.toBeNull();
+  await expect(alerts.keepWatch(null)).resolves.toBeUndefined();
 });

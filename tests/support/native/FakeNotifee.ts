@@ -39,6 +39,10 @@ export class FakeNotifee {
     });
   }
 
+  async isChannelBlocked(id: string) {
+    return this.channels.get(id)?.importance === 0;
+  }
+
   async displayNotification(notification) {
     const { android } = notification;
     if (android && !this.channels.has(android.channelId)) throw new Error('No such channel');
