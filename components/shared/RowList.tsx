@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -30,9 +31,11 @@ export function RowList<Item>(props: Props<Item>): ReactElement {
   const ref = useRef<FlashListRef<Item>>(null);
   // Rows that are off the screen wait until after the first frame.
   const [drawn, setDrawn] = useState(false);
+  // Deferred until the list has measured the rows that it has just drawn, or it scrolls short.
+  const index = useDeferredValue(drawn ? reveal : -1);
   useEffect(() => {
-    if (drawn && reveal >= 0) void ref.current?.scrollToIndex({ index: reveal, viewPosition: 1 });
-  }, [drawn, reveal]);
+    if (index >= 0) void ref.current?.scrollToIndex({ index, viewPosition: 1 });
+  }, [index]);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => <View className="column pb-3">{rowOf(item)}</View>,
     [rowOf],
