@@ -17,11 +17,13 @@ import { Scroller } from '@/components/shared/Scroller';
 import { TitleBar } from '@/components/shared/TitleBar';
 import { useWatchVehicle } from '@/hooks/useWatchVehicle';
 import type { VehicleRoute, VehicleScreenProps } from '../routes';
+import { useTokensPreload } from '../useTokensPreload';
 
 export function DashboardScreen({ vehicle, navigation }: VehicleScreenProps): ReactElement {
   const { t } = useTranslation();
   const vehicleId = vehicle.id;
   useWatchVehicle(vehicleId);
+  useTokensPreload(navigation, vehicleId);
   const scroll = useRef<ScrollView>(null);
   const opener = (route: VehicleRoute) => (): void => navigation.navigate(route, { vehicleId });
   const gear = (

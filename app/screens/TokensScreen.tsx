@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,13 +10,22 @@ import { Searching } from '@/components/shared/Searching';
 import { TitleBar } from '@/components/shared/TitleBar';
 import { TokenDialog } from '@/components/tokens/TokenDialog';
 import { TokenList } from '@/components/tokens/TokenList';
+import type { Vehicle } from '@/domain/vehicle';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useTokenFlow } from '@/hooks/useTokenFlow';
 import { useWatchVehicle } from '@/hooks/useWatchVehicle';
-import { selectIsLive } from '@/store/selectors';
+import { selectIsLive, selectTokensCurrent } from '@/store/selectors';
 import type { VehicleScreenProps } from '../routes';
 
-export function TokensScreen({ vehicle }: VehicleScreenProps): ReactElement {
+/** While preloaded it holds a current list or nothing, and lets the Dashboard draw first. */
+export function TokensScreen({ vehicle }: VehicleScreenProps): ReactElement | null {
+  const inFront = useIsFocused();
+  const current = useAppSelector((state) => selectTokensCurrent(state, vehicle.id));
+  const due = useDeferredValue(current, false);
+  return inFront || (current && due) ? <TokensPage vehicle={vehicle} /> : null;
+}
+
+function TokensPage({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
   useWatchVehicle(vehicle.id);
   const live = useAppSelector((state) => selectIsLive(state, vehicle.id));

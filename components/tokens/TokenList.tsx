@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Token } from '@/domain/tokens';
@@ -31,6 +32,8 @@ export const TokenList = memo(function TokenList({
   onStep,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  // A list built unseen can be neither measured nor scrolled until it is shown.
+  const inFront = useIsFocused();
   const tokens = useTokenList(vehicle.id);
   const away = useAppSelector((state) => selectPhase(state, vehicle.id) === 'disconnected');
   const rowOf = useCallback(
@@ -54,14 +57,15 @@ export const TokenList = memo(function TokenList({
       </Scroller>
     );
   }
+  const noteworthy = tokens.findIndex((token) =>
+    newSerial ? token.tokenSerial === newSerial : token.review,
+  );
   return (
     <RowList
       items={tokens}
       keyOf={({ tokenSerial }) => tokenSerial}
       rowOf={rowOf}
-      reveal={tokens.findIndex((token) =>
-        newSerial ? token.tokenSerial === newSerial : token.review,
-      )}
+      reveal={inFront ? noteworthy : -1}
       drawDistance={DRAW_DISTANCE}
       header={
         <>

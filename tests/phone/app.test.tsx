@@ -3,10 +3,11 @@ import '../support/native/setUpScreens';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import icons from '@/assets/fonts/icons.json';
 import * as segmented from '@/components/shared/Segmented';
 import { COLORS, FONTS } from '@/constants/theme';
+import { PRELOAD_MS, RETRY_MS } from '@/constants/timings';
 import { en } from '@/constants/translations/en';
 import { pass, plugInPhone, unitInReach } from './phoneNearUnit';
 
@@ -113,6 +114,41 @@ it('adds a token and names it', async () => {
   await tap(en.common.save);
   expectIn('token-row', /Spare/);
   await tap(en.common.back);
+});
+
+it('preloads the token list, which stays silent until it is opened', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await act(() => pass(PRELOAD_MS));
+  await happen();
+  expect(screen.getByTestId('token-row', { hidden: true })).toHaveTextContent(/Spare/);
+  expect(screen.queryByTestId('token-row')).toBeNull();
+  expect(announce).not.toHaveBeenCalled();
+  await tap(en.tokens.title);
+  expectIn('token-row', /Spare/);
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['1 of 8 slots used']] : []);
+  await tap(en.common.back);
+});
+
+it('announces an alarm from under another screen, and nothing less', async () => {
+  await tap(en.parking.title);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await happen(() => unit.set({ trunk: false }));
+  await happen(() => unit.set({ unitState: 'alarm' }));
+  const alarm = [expect.stringMatching(/^Alarm/)];
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [alarm] : []);
+  await happen(() => unit.set({ unitState: 'disarmed' }));
+  await tap(en.common.back);
+});
+
+it('stops retrying when the Dashboard is left, though Tokens is preloaded', async () => {
+  await act(() => pass(PRELOAD_MS));
+  await tap(en.common.back);
+  await happen(() => blePlx.setState('PoweredOff'));
+  await happen(() => blePlx.setState('PoweredOn'));
+  await act(() => pass(2 * RETRY_MS));
+  expectIn('vehicle-row', /Last seen/);
+  await press(screen.getByTestId('vehicle-row'));
+  expectIn('connection', en.connection.connected);
 });
 
 it('draws the battery’s trace', async () => {
