@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { COLORS } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { deviceChanged } from '@/store/slices/device';
@@ -38,10 +39,12 @@ export function Navigation(): ReactElement {
 
   return (
     <NavigationContainer ref={navigation} theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Vehicles" component={VehiclesScreen} />
-        {LATER_SCREENS}
-      </Stack.Navigator>
+      <View className="screens flex-1">
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Vehicles" component={VehiclesScreen} />
+          {LATER_SCREENS}
+        </Stack.Navigator>
+      </View>
       <ToastHost />
     </NavigationContainer>
   );
