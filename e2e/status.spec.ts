@@ -24,6 +24,15 @@ test('each state has its word, colours and meaning', async ({ app }) => {
   await app.sees('Driving without a token raises an alert.');
 });
 
+test('the icon pulses for as long as an alarm is live', async ({ app }) => {
+  const animations = () =>
+    app.id('status-card').evaluate((card) => card.getAnimations({ subtree: true }).length);
+  await app.set({ unitState: 'alarm' });
+  await expect.poll(animations).toBe(1);
+  await app.set({ inRange: false });
+  await expect.poll(animations).toBe(0);
+});
+
 test('each flap turns red, moves and is named, then shuts again', async ({ app, page }) => {
   for (const [name, sentence] of Object.entries({
     doorFL: 'Front left door open',

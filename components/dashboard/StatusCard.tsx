@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { SHADOWS, type ColorName } from '@/constants/theme';
 import { isAlert } from '@/domain/status';
 import type { Vehicle } from '@/domain/vehicle';
@@ -10,11 +9,11 @@ import { Announced } from '../shared/Announced';
 import { AppText } from '../shared/AppText';
 import { Glyph } from '../shared/Glyph';
 import { HeroText } from '../shared/HeroText';
-import { useMotion } from '../shared/motion';
 import { Skeleton } from '../shared/Skeleton';
 import { STATE_LOOKS } from '../shared/stateLooks';
 import { AsOf } from './AsOf';
 import { ConnectionBadge } from './ConnectionBadge';
+import { Pulse } from './Pulse';
 import { StatusFooter } from './StatusFooter';
 
 /** The page's gutters, the card's padding and the icon. */
@@ -22,7 +21,6 @@ const HERO_MARGIN = 140;
 
 export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
-  const pulse = useMotion('pulse');
   const status = useSnapshot(vehicle.id, ({ unitState }) => ({ unitState }));
   const state = status?.unitState ?? 'unknown';
   const live = status?.live ?? false;
@@ -54,9 +52,9 @@ export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
       {status ? (
         <Announced urgent={alerting} text={`${t(`states.${state}`)}. ${meaning}`}>
           <View className="flex-row items-center gap-2">
-            <Animated.View style={alerting && pulse}>
+            <Pulse on={alerting}>
               <Glyph name={look.icon} size={34} color={word} />
-            </Animated.View>
+            </Pulse>
             <HeroText testID="unit-state" color={word} margin={HERO_MARGIN}>
               {t(`states.${state}`)}
             </HeroText>
