@@ -34,7 +34,7 @@ export function RowList<Item>(props: Props<Item>): ReactElement {
   // Deferred until the list has measured the rows that it has just drawn, or it scrolls short.
   const index = useDeferredValue(drawn ? reveal : -1);
   useEffect(() => {
-    if (index >= 0) void ref.current?.scrollToIndex({ index, viewPosition: 1 });
+    if (index >= 0) void ref.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
   }, [index]);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => <View className="column pb-3">{rowOf(item)}</View>,
