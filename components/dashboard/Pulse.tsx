@@ -10,5 +10,5 @@ interface Props {
 /** Setting up an animation is slow, so it follows the frame that shows the news. */
 export function Pulse({ on, children }: Props): ReactElement {
   const pulse = useMotion('pulse');
-  return <Animated.View style={useDeferredValue(on) && pulse}>{children}</Animated.View>;
+  return useDeferredValue(on) ? <Animated.View style={pulse}>{children}</Animated.View> : children;
 }

@@ -27,7 +27,7 @@ export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const alerting = live && isAlert(state);
   const look = STATE_LOOKS[state];
   const word: ColorName = live ? look.word : 'silver';
-  const quiet: ColorName = live && !alerting ? 'mutedOnNavy' : 'line';
+  const name = t(`states.${state}`);
   const meaning =
     isAlert(state) || state === 'unknown'
       ? t(`meanings.${state}`)
@@ -43,20 +43,20 @@ export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
         {status && !live ? (
           <AsOf vehicleId={vehicle.id} color="white" />
         ) : (
-          <AppText variant="label" color={quiet}>
+          <AppText variant="label" color="line">
             {t('dashboard.unitStatus')}
           </AppText>
         )}
         <ConnectionBadge vehicleId={vehicle.id} />
       </View>
       {status ? (
-        <Announced urgent={alerting} text={`${t(`states.${state}`)}. ${meaning}`}>
+        <Announced urgent={alerting} text={`${name}. ${meaning}`}>
           <View className="flex-row items-center gap-2">
             <Pulse on={alerting}>
               <Glyph name={look.icon} size={34} color={word} />
             </Pulse>
             <HeroText testID="unit-state" color={word} margin={HERO_MARGIN}>
-              {t(`states.${state}`)}
+              {name}
             </HeroText>
           </View>
           <AppText color={alerting ? 'white' : 'line'}>{meaning}</AppText>
@@ -67,7 +67,7 @@ export function StatusCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
           <AppText color="line">{t('connection.waiting')}</AppText>
         </View>
       )}
-      <StatusFooter vehicleId={vehicle.id} quiet={quiet} />
+      <StatusFooter vehicleId={vehicle.id} />
     </View>
   );
 }

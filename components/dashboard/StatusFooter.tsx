@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ColorName } from '@/constants/theme';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { formatTemperature } from '@/utils/format';
 import { AppText } from '../shared/AppText';
@@ -10,10 +9,9 @@ import { Skeleton } from '../shared/Skeleton';
 
 interface Props {
   vehicleId: string;
-  quiet: ColorName;
 }
 
-export function StatusFooter({ vehicleId, quiet }: Props): ReactElement {
+export const StatusFooter = memo(function StatusFooter({ vehicleId }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useSnapshot(vehicleId, ({ ignitionOn, cabinTempC }, _, { settings }) => ({
     ignitionOn,
@@ -40,7 +38,7 @@ export function StatusFooter({ vehicleId, quiet }: Props): ReactElement {
     <View className="flex-row flex-wrap justify-between gap-2 border-t border-white/20 pt-3">
       {stats.map(({ testID, icon, name, value }) => (
         <View accessible key={testID} className="max-w-full">
-          <AppText variant="label" color={quiet}>
+          <AppText variant="label" color="line">
             {name}
           </AppText>
           {value ? (
@@ -57,4 +55,4 @@ export function StatusFooter({ vehicleId, quiet }: Props): ReactElement {
       ))}
     </View>
   );
-}
+});

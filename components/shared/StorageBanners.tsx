@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { deviceChanged } from '@/store/slices/device';
 import { Banner } from './Banner';
 
-export function StorageBanners(): ReactElement | null {
+export const StorageBanners = memo(function StorageBanners(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const saveProblem = useAppSelector((state) => state.device.saveProblem);
@@ -26,4 +26,4 @@ export function StorageBanners(): ReactElement | null {
       )}
     </View>
   );
-}
+});

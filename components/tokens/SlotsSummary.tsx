@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TOKEN_SLOTS, type Token } from '@/domain/tokens';
 import { Announced } from '../shared/Announced';
 import { AppText } from '../shared/AppText';
+
+const SlotBar = memo(function SlotBar({ used }: { used: boolean }): ReactElement {
+  return <View className={`h-2 flex-1 rounded-full ${used ? 'bg-gold' : 'bg-navyLine'}`} />;
+});
 
 export function SlotsSummary({ tokens }: { tokens: Token[] }): ReactElement {
   const { t } = useTranslation();
@@ -17,10 +21,7 @@ export function SlotsSummary({ tokens }: { tokens: Token[] }): ReactElement {
       </Announced>
       <View className="flex-row gap-1.5">
         {Array.from({ length: TOKEN_SLOTS }, (_, index) => (
-          <View
-            key={index}
-            className={`h-2 flex-1 rounded-full ${tokens.some(({ slot }) => slot === index + 1) ? 'bg-gold' : 'bg-navyLine'}`}
-          />
+          <SlotBar key={index} used={tokens.some(({ slot }) => slot === index + 1)} />
         ))}
       </View>
       {tokens.length > 1 && (
