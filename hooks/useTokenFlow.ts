@@ -32,7 +32,7 @@ export function useTokenFlow(vehicle: Vehicle): TokenFlow {
   const withSavedPin = useSavedPin(vehicle);
   const [step, setStep] = useState<TokenStep | null>(null);
   const learnEndsAt = useAppSelector((state) => state.command.learnEndsAt);
-  const adding = useAppSelector((state) => state.command.kind === 'learn');
+  const adding = useAppSelector(({ command }) => command.kind === 'learn' && !command.added);
 
   useFocusEffect(useCallback(() => () => dispatch(cancelLearning()), [dispatch]));
   // The PIN prompt has done its job once the unit is in learn mode.

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { additionConfirmed } from './tokenBooks';
 
 export type CommandKind = 'valet' | 'learn' | 'remove' | 'checkPin';
 
@@ -8,9 +9,10 @@ interface CommandState {
   /** Set once the unit has confirmed that it is in learn mode. */
   learnEndsAt: number | null;
   cancelled: boolean;
+  added: boolean;
 }
 
-const NONE: CommandState = { kind: null, learnEndsAt: null, cancelled: false };
+const NONE: CommandState = { kind: null, learnEndsAt: null, cancelled: false, added: false };
 
 export const commandSlice = createSlice({
   name: 'command',
@@ -26,6 +28,12 @@ export const commandSlice = createSlice({
     },
     commandEnded: () => NONE,
   },
+  // The command ends a moment later. Not waiting for that draws the screen once, with its new row.
+  extraReducers: (builder) =>
+    builder.addCase(additionConfirmed, (command) => {
+      command.learnEndsAt = null;
+      command.added = true;
+    }),
 });
 
 export const { commandStarted, learningOpened, learningCancelled, commandEnded } =
