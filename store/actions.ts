@@ -23,3 +23,8 @@ export const tokensRead = createAction<{
   /** No token command is under way, so this list is the last word on any earlier one. */
   settled: boolean;
 }>('tokensRead');
+
+/** The unit's word that this phone added the token. It may come before or after the list. */
+export const additionConfirmed = createAction<{ vehicleId: string; tokenSerial: string }>(
+  'additionConfirmed',
+);

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { additionConfirmed } from './tokenBooks';
+import { additionConfirmed } from '../actions';
 
 export type CommandKind = 'valet' | 'learn' | 'remove' | 'checkPin';
 
@@ -9,6 +9,7 @@ interface CommandState {
   /** Set once the unit has confirmed that it is in learn mode. */
   learnEndsAt: number | null;
   cancelled: boolean;
+  /** The unit has confirmed the new token. */
   added: boolean;
 }
 

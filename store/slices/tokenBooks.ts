@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { findToken, NO_INTENT, reconcile, type Token, type TokenBook } from '@/domain/tokens';
-import { tokensRead } from '../actions';
+import { additionConfirmed, tokensRead } from '../actions';
 import { perVehicle } from './perVehicle';
 
 type ForVehicle<Fields> = PayloadAction<{ vehicleId: string } & Fields>;
@@ -23,26 +23,25 @@ export const tokenBooksSlice = createSlice({
       const book = books[payload.vehicleId];
       if (book) Object.assign(book, payload.intent);
     },
-    /** The unit's word that this phone added the token. It may come before or after the list. */
-    additionConfirmed(books, { payload }: ForVehicle<{ tokenSerial: string }>) {
-      const book = books[payload.vehicleId];
-      if (!book) return;
-      const token = findToken(book.tokens, payload.tokenSerial);
-      if (token) token.review = null;
-      else book.addedSerial = payload.tokenSerial;
-      book.adding = false;
-    },
     vanishedDismissed(books, { payload: vehicleId }: PayloadAction<string>) {
       const book = books[vehicleId];
       if (book) book.vanished = [];
     },
   },
   extraReducers: (builder) =>
-    perVehicle(builder, 'tokenBooks').addCase(tokensRead, (books, { payload }) => {
-      const book = reconcile(original(books)?.[payload.vehicleId], payload.tokens, payload.at);
-      books[payload.vehicleId] = payload.settled ? { ...book, ...NO_INTENT } : book;
-    }),
+    perVehicle(builder, 'tokenBooks')
+      .addCase(additionConfirmed, (books, { payload }) => {
+        const book = books[payload.vehicleId];
+        if (!book) return;
+        const token = findToken(book.tokens, payload.tokenSerial);
+        if (token) token.review = null;
+        else book.addedSerial = payload.tokenSerial;
+        book.adding = false;
+      })
+      .addCase(tokensRead, (books, { payload }) => {
+        const book = reconcile(original(books)?.[payload.vehicleId], payload.tokens, payload.at);
+        books[payload.vehicleId] = payload.settled ? { ...book, ...NO_INTENT } : book;
+      }),
 });
 
-export const { tokenChanged, intentNoted, additionConfirmed, vanishedDismissed } =
-  tokenBooksSlice.actions;
+export const { tokenChanged, intentNoted, vanishedDismissed } = tokenBooksSlice.actions;
